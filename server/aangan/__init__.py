@@ -1,0 +1,3 @@
+"""API server of Aangan."""
+
+__version__ = "0.1.0"

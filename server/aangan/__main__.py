@@ -1,0 +1,3 @@
+from aangan.cli import run_cli
+
+run_cli()

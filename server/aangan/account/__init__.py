@@ -1,0 +1,1 @@
+"""Routes that act on a whole account, across features."""

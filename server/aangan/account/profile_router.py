@@ -1,0 +1,32 @@
+from fastapi import APIRouter
+
+from aangan.core.services import AppServices
+from aangan.members import profile_updates, profiles
+from aangan.members.access import SignedInAccount
+from aangan.members.schemas import OwnProfile, ProfileCreate, ProfileUpdate
+
+router = APIRouter(prefix="/me", tags=["account"])
+
+
+@router.get("")
+def get_own_profile(viewer: SignedInAccount, services: AppServices) -> OwnProfile:
+    with services.database.begin_read() as session:
+        return profiles.get_own_profile(session, viewer.id)
+
+
+@router.post("", status_code=201)
+def create_profile(
+    body: ProfileCreate, viewer: SignedInAccount, services: AppServices
+) -> OwnProfile:
+    with services.database.begin_write() as session:
+        profile_updates.create_profile(session, viewer.id, body)
+        return profiles.get_own_profile(session, viewer.id)
+
+
+@router.patch("")
+def update_profile(
+    body: ProfileUpdate, viewer: SignedInAccount, services: AppServices
+) -> OwnProfile:
+    with services.database.begin_write() as session:
+        profile_updates.update_profile(session, viewer.id, body)
+        return profiles.get_own_profile(session, viewer.id)

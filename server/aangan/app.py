@@ -1,0 +1,38 @@
+"""Assembly of the application from its settings and senders."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.gzip import GZipMiddleware
+
+from aangan.core.database import Database
+from aangan.core.services import Services
+from aangan.core.settings import Settings
+from aangan.core.sms import SmsSender
+from aangan.jobs import create_scheduler
+from aangan.media.images import MAX_PHOTO_BYTES
+from aangan.routes import create_api
+
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
+
+@asynccontextmanager
+async def run_services(app: FastAPI) -> AsyncIterator[None]:
+    services: Services = app.state.services
+    scheduler = create_scheduler(services)
+    scheduler.start()
+    yield
+    scheduler.shutdown()
+    services.database.close()
+
+
+def create_app(settings: Settings, sms_sender: SmsSender) -> FastAPI:
+    app = create_api(run_services)
+    app.state.services = Services(settings, Database(settings.database_path), sms_sender)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(
+        RequestBodyLimitMiddleware, max_body_size=MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
+    )
+    return app

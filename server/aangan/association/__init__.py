@@ -1,0 +1,1 @@
+"""Public information about the association and the server."""

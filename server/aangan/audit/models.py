@@ -1,0 +1,32 @@
+from enum import StrEnum, auto
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aangan.auth.models import Account
+from aangan.core.models import AUTOINCREMENT, Base, CreationTime, PrimaryKey
+
+
+class AuditAction(StrEnum):
+    MEMBER_APPROVED = auto()
+    MEMBER_REJECTED = auto()
+    MEMBER_SUSPENDED = auto()
+    MEMBER_REINSTATED = auto()
+    ADMIN_GRANTED_BY_OPERATOR = auto()
+
+
+class AuditEntry(Base):
+    """Stores ids and no names, so that deleting an account also anonymizes its entries."""
+
+    __tablename__ = "audit_entries"
+    __table_args__ = AUTOINCREMENT
+
+    id: Mapped[PrimaryKey]
+    action: Mapped[AuditAction]
+    actor_id: Mapped[int | None] = mapped_column(
+        ForeignKey(Account.id, ondelete="SET NULL"), index=True
+    )
+    member_id: Mapped[int | None] = mapped_column(
+        ForeignKey(Account.id, ondelete="SET NULL"), index=True
+    )
+    created_at: Mapped[CreationTime]

@@ -1,0 +1,1 @@
+"""Accounts, one-time codes and signed-in devices."""

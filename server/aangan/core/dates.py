@@ -1,0 +1,20 @@
+"""Current time, the date in India and age."""
+
+from datetime import UTC, date, datetime, timedelta, timezone
+
+INDIA_TIME_ZONE = timezone(timedelta(hours=5, minutes=30))
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def get_date_in_india() -> date:
+    return datetime.now(INDIA_TIME_ZONE).date()
+
+
+def calculate_age(dob: date) -> int:
+    """Return whole years. In a common year, a 29 February birthday falls on 1 March."""
+    today = get_date_in_india()
+    is_before_birthday = (today.month, today.day) < (dob.month, dob.day)
+    return today.year - dob.year - int(is_before_birthday)

@@ -1,0 +1,13 @@
+"""The uvicorn process and its logging."""
+
+import logging
+
+import uvicorn
+from starlette.types import ASGIApp
+
+
+def run_server(app: ASGIApp, host: str, port: int) -> None:
+    # At INFO, the HTTP client would log the SMS URL, which holds the phone and the code.
+    logging.basicConfig(level=logging.WARNING)
+    # The access log would hold search text and coordinates.
+    uvicorn.run(app, host=host, port=port, access_log=False, server_header=False)

@@ -1,0 +1,24 @@
+"""Lookups that many services repeat."""
+
+from typing import TypeVar
+
+from sqlalchemy import ColumnExpressionArgument, func, select
+from sqlalchemy.orm import Session
+
+from aangan.core.errors import NotFoundError
+from aangan.core.models import Base
+
+ModelType = TypeVar("ModelType", bound=Base)
+
+
+def get_record(session: Session, model: type[ModelType], record_id: int) -> ModelType:
+    record = session.get(model, record_id)
+    if record is None:
+        raise NotFoundError(f"{model.__tablename__} has no row with id {record_id}")
+    return record
+
+
+def count_records(
+    session: Session, model: type[Base], *conditions: ColumnExpressionArgument[bool]
+) -> int:
+    return session.execute(select(func.count()).select_from(model).where(*conditions)).scalar_one()

@@ -1,0 +1,1 @@
+"""Gotras and their spellings."""

@@ -1,0 +1,22 @@
+"""Scheduled jobs."""
+
+from datetime import UTC
+
+from apscheduler.schedulers.background import BackgroundScheduler
+
+from aangan.auth.codes import delete_expired_codes
+from aangan.auth.devices import delete_idle_devices
+from aangan.core.services import Services
+
+
+def delete_expired_data(services: Services) -> None:
+    services.rate_limiter.evict_idle_buckets()
+    with services.database.begin_write() as session:
+        delete_expired_codes(session)
+        delete_idle_devices(session)
+
+
+def create_scheduler(services: Services) -> BackgroundScheduler:
+    scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    scheduler.add_job(delete_expired_data, "interval", [services], minutes=15)
+    return scheduler

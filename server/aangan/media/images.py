@@ -1,0 +1,69 @@
+"""Validation and re-encoding of uploaded images."""
+
+from enum import StrEnum, auto
+from io import BytesIO
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from aangan.core.cpu_limit import CPU_BOUND_SEMAPHORE
+from aangan.core.errors import ApiError
+
+MAX_PHOTO_BYTES = 5 * 1024 * 1024
+MAX_PIXEL_COUNT = 25_000_000
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+JPEG_QUALITY = 80
+
+
+class PhotoSize(StrEnum):
+    FULL = auto()
+    THUMBNAIL = auto()
+
+
+# In descending order: each size is scaled from the previous one.
+MAX_EDGE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.THUMBNAIL: 240}
+
+
+class PhotoTooLargeError(ApiError):
+    status_code = 413
+    code = "photo_too_large"
+
+
+class PhotoInvalidError(ApiError):
+    status_code = 422
+    code = "photo_invalid"
+
+    def __init__(self, message: str) -> None:
+        super().__init__(message)
+        self.body.field_errors = {"file": self.code}
+
+
+def decode_image(source_file: BinaryIO) -> Image.Image:
+    """Return upright RGB pixels in a new image, which has none of the source's metadata."""
+    try:
+        with Image.open(source_file, formats=ACCEPTED_FORMATS) as source_image:
+            # Image.open reads only the header, so this check precedes decompression.
+            if source_image.width * source_image.height > MAX_PIXEL_COUNT:
+                raise Image.DecompressionBombError
+            upright_image = ImageOps.exif_transpose(source_image).convert("RGBA")
+    except Image.DecompressionBombError:
+        raise PhotoTooLargeError(f"file has more than {MAX_PIXEL_COUNT} pixels") from None
+    except (OSError, ValueError, SyntaxError):
+        raise PhotoInvalidError("file is not a complete JPEG, PNG or WebP image") from None
+    image = Image.new("RGB", upright_image.size, "white")
+    image.paste(upright_image, mask=upright_image)
+    return image
+
+
+def encode_photo_sizes(source_file: BinaryIO, byte_count: int) -> dict[PhotoSize, bytes]:
+    if byte_count > MAX_PHOTO_BYTES:
+        raise PhotoTooLargeError(f"file has {byte_count} bytes; the limit is {MAX_PHOTO_BYTES}")
+    encoded_sizes = {}
+    with CPU_BOUND_SEMAPHORE:
+        image = decode_image(source_file)
+        for size, max_edge in MAX_EDGE_PIXELS.items():
+            image.thumbnail((max_edge, max_edge))
+            output_buffer = BytesIO()
+            image.save(output_buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
+            encoded_sizes[size] = output_buffer.getvalue()
+    return encoded_sizes

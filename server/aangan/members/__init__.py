@@ -1,0 +1,1 @@
+"""Profiles, privacy, access levels and the directory."""

@@ -1,0 +1,92 @@
+"""Which members a viewer may see, and which of their fields."""
+
+from typing import Any
+
+from sqlalchemy import and_, bindparam, exists, select, union_all
+from sqlalchemy.orm import Session
+
+from aangan.auth.models import Account
+from aangan.core.errors import NotFoundError
+from aangan.core.pagination import AnyRow
+from aangan.gazetteer.service import get_place_fields
+from aangan.gotras.models import Gotra
+from aangan.gotras.service import GOTRA_NAME_COLUMNS, get_gotra_fields
+from aangan.media.service import format_optional_photo_url
+from aangan.members.access import Viewer
+from aangan.members.models import Block, Member, MemberStatus
+from aangan.members.schemas import PublicMember
+
+VIEWER_ID = bindparam("viewer_id", type_=Member.id.type)
+
+# Members who blocked the viewer or whom the viewer blocked.
+BLOCK_PARTNER_IDS = union_all(
+    select(Block.blocked_id).where(Block.blocker_id == VIEWER_ID),
+    select(Block.blocker_id).where(Block.blocked_id == VIEWER_ID),
+)
+IS_ACTIVE_MEMBER = Member.status == MemberStatus.ACTIVE
+IS_VISIBLE_MEMBER = and_(IS_ACTIVE_MEMBER, Member.id.not_in(BLOCK_PARTNER_IDS))
+
+# Selects the input of `get_public_fields`. Callers add their joins and `IS_VISIBLE_MEMBER`.
+PUBLIC_MEMBER_STATEMENT = (
+    select(
+        Member.id,
+        Member.name,
+        Member.gotra,
+        *GOTRA_NAME_COLUMNS,
+        Member.allow_chat,
+        Account.phone,
+        Member.dob,
+        Member.gender,
+        Member.father_name,
+        Member.photo_id,
+        Member.city,
+        Member.city_key,
+        Member.state,
+        Member.shows_phone,
+        Member.shows_dob,
+        Member.shows_gender,
+        Member.shows_father_name,
+        Member.shows_photo,
+        Member.shows_city,
+    )
+    .select_from(Member)
+    # Outer joins keep SQLite from choosing either table as the outer loop.
+    .outerjoin(Account, Account.id == Member.id)
+    .outerjoin(Gotra, Gotra.id == Member.gotra_id)
+)
+VISIBLE_MEMBER_STATEMENT = PUBLIC_MEMBER_STATEMENT.where(IS_VISIBLE_MEMBER)
+MEMBER_DETAIL_STATEMENT = VISIBLE_MEMBER_STATEMENT.where(Member.id == bindparam("member_id"))
+
+
+def get_public_fields(row: AnyRow) -> dict[str, Any]:
+    return {
+        "id": row.id,
+        "name": row.name,
+        "allow_chat": row.allow_chat,
+        "phone": row.phone if row.shows_phone else None,
+        "dob": row.dob if row.shows_dob else None,
+        "gender": row.gender if row.shows_gender else None,
+        "father_name": row.father_name if row.shows_father_name else None,
+        "photo_url": format_optional_photo_url(row.photo_id) if row.shows_photo else None,
+        **get_gotra_fields(row),
+        **(get_place_fields(row) if row.shows_city else {}),
+    }
+
+
+def build_public_member(row: AnyRow) -> PublicMember:
+    return PublicMember(**get_public_fields(row))
+
+
+def get_visible_member(session: Session, viewer_id: int, member_id: int) -> PublicMember:
+    parameters = {"viewer_id": viewer_id, "member_id": member_id}
+    row = session.execute(MEMBER_DETAIL_STATEMENT, parameters).first()
+    if row is None:
+        raise NotFoundError(f"member {member_id} not found")
+    return build_public_member(row)
+
+
+def can_view_photo(session: Session, viewer: Viewer, photo_id: str) -> bool:
+    # Only the admin panel gives an administrator the URL of a hidden or unapproved photo.
+    conditions = () if viewer.is_administrator else (IS_VISIBLE_MEMBER, Member.shows_photo)
+    statement = select(exists().where(Member.photo_id == photo_id, *conditions))
+    return bool(session.scalar(statement, {"viewer_id": viewer.id}))

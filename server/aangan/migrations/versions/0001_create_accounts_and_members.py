@@ -1,0 +1,258 @@
+"""Create accounts and members."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("phone", name=op.f("uq_accounts_phone")),
+        sqlite_autoincrement=True,
+    )
+    op.create_table(
+        "gotras",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=True),
+        sa.Column("name_hi", sa.String(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gotras")),
+        sqlite_autoincrement=True,
+    )
+    op.create_table(
+        "one_time_codes",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_one_time_codes")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("one_time_codes", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_one_time_codes_created_at"), ["created_at"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_one_time_codes_phone"), ["phone"], unique=False)
+
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "member_approved",
+                "member_rejected",
+                "member_suspended",
+                "member_reinstated",
+                "admin_granted_by_operator",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Integer(), nullable=True),
+        sa.Column("member_id", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["accounts.id"],
+            name=op.f("fk_audit_entries_actor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["accounts.id"],
+            name=op.f("fk_audit_entries_member_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("audit_entries", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_audit_entries_actor_id"), ["actor_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_audit_entries_member_id"), ["member_id"], unique=False)
+
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("token_id", sa.String(), nullable=False),
+        sa.Column("account_id", sa.Integer(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_devices_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("token_id", name=op.f("uq_devices_token_id")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("devices", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_devices_account_id"), ["account_id"], unique=False)
+
+    op.create_table(
+        "gotra_spellings",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("gotra_id", sa.Integer(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("normalized_text", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gotra_id"], ["gotras.id"], name=op.f("fk_gotra_spellings_gotra_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gotra_spellings")),
+        sa.UniqueConstraint("gotra_id", "id", name=op.f("uq_gotra_spellings_gotra_id_id")),
+        sa.UniqueConstraint("normalized_text", name=op.f("uq_gotra_spellings_normalized_text")),
+        sqlite_autoincrement=True,
+    )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("owner_id", sa.Integer(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum("profile", name="photopurpose", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["accounts.id"], name=op.f("fk_photos_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    with op.batch_alter_table("photos", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_photos_owner_id"), ["owner_id"], unique=False)
+
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("sort_name", sa.String(), nullable=False),
+        sa.Column(
+            "gender",
+            sa.Enum("female", "male", "other", name="gender", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("dob", sa.Date(), nullable=False),
+        sa.Column("father_name", sa.String(), nullable=False),
+        sa.Column("photo_id", sa.String(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("en", "hi", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "active",
+                "rejected",
+                "suspended",
+                name="memberstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_reason", sa.String(), nullable=True),
+        sa.Column("is_administrator", sa.Boolean(), nullable=False),
+        sa.Column("is_representative", sa.Boolean(), nullable=False),
+        sa.Column("shows_phone", sa.Boolean(), nullable=False),
+        sa.Column("shows_dob", sa.Boolean(), nullable=False),
+        sa.Column("shows_city", sa.Boolean(), nullable=False),
+        sa.Column("shows_photo", sa.Boolean(), nullable=False),
+        sa.Column("shows_father_name", sa.Boolean(), nullable=False),
+        sa.Column("shows_gender", sa.Boolean(), nullable=False),
+        sa.Column("shows_family", sa.Boolean(), nullable=False),
+        sa.Column("allow_chat", sa.Boolean(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("geohash", sa.String(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("city", sa.String(), nullable=False),
+        sa.Column("state", sa.String(), nullable=False),
+        sa.Column("city_key", sa.String(), nullable=False),
+        sa.Column("gotra", sa.String(), nullable=False),
+        sa.Column("gotra_id", sa.Integer(), nullable=False),
+        sa.Column("gotra_spelling_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gotra_id", "gotra_spelling_id"],
+            ["gotra_spellings.gotra_id", "gotra_spellings.id"],
+            name=op.f("fk_members_gotra_id_gotra_spelling_id"),
+            onupdate="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["id"], ["accounts.id"], name=op.f("fk_members_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_members_photo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+    )
+    with op.batch_alter_table("members", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_members_city_key_shows_city_status_sort_name"),
+            ["city_key", "shows_city", "status", "sort_name"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_members_gotra_id_status_sort_name"),
+            ["gotra_id", "status", "sort_name"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_members_gotra_spelling_id"), ["gotra_spelling_id"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_members_photo_id"), ["photo_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_members_state_shows_city_status_sort_name"),
+            ["state", "shows_city", "status", "sort_name"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_members_status_sort_name"), ["status", "sort_name"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_members_status_submitted_at"), ["status", "submitted_at"], unique=False
+        )
+
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Integer(), nullable=False),
+        sa.Column("blocked_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["members.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["members.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    with op.batch_alter_table("blocks", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_blocks_blocked_id"), ["blocked_id"], unique=False)
+
+    op.create_table(
+        "member_search_terms",
+        sa.Column("term", sa.String(), nullable=False),
+        sa.Column("sort_key", sa.String(), nullable=False),
+        sa.Column("document_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["members.id"],
+            name=op.f("fk_member_search_terms_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "term", "sort_key", "document_id", name=op.f("pk_member_search_terms")
+        ),
+        sqlite_with_rowid=False,
+    )
+    with op.batch_alter_table("member_search_terms", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_member_search_terms_document_id"), ["document_id"], unique=False
+        )

@@ -1,0 +1,47 @@
+"""Changes of a member's status and roles."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from aangan.audit.models import AuditAction
+from aangan.audit.service import record_action
+from aangan.auth.models import Account
+from aangan.core.errors import NotFoundError
+from aangan.members.administrators import reject_last_administrator
+from aangan.members.errors import StatusConflictError
+from aangan.members.models import Member, MemberStatus
+
+STATUS_TRANSITIONS = {
+    (MemberStatus.PENDING, MemberStatus.ACTIVE): AuditAction.MEMBER_APPROVED,
+    (MemberStatus.PENDING, MemberStatus.REJECTED): AuditAction.MEMBER_REJECTED,
+    (MemberStatus.REJECTED, MemberStatus.ACTIVE): AuditAction.MEMBER_APPROVED,
+    (MemberStatus.ACTIVE, MemberStatus.SUSPENDED): AuditAction.MEMBER_SUSPENDED,
+    (MemberStatus.SUSPENDED, MemberStatus.ACTIVE): AuditAction.MEMBER_REINSTATED,
+}
+
+
+def change_status(
+    session: Session, actor_id: int, member: Member, status: MemberStatus, reason: str | None
+) -> None:
+    """Setting the current status does nothing, so a retried request succeeds."""
+    if status is member.status:
+        return
+    action = STATUS_TRANSITIONS.get((member.status, status))
+    if action is None:
+        raise StatusConflictError(f"status cannot change from {member.status} to {status}")
+    reject_last_administrator(session, member)
+    member.status = status
+    member.status_reason = None if status is MemberStatus.ACTIVE else reason or None
+    record_action(session, action, actor_id, member.id)
+
+
+def grant_administrator(session: Session, phone: str) -> Member:
+    """Activate the member with `phone` and give them the admin role, on the operator's behalf."""
+    member = session.scalar(select(Member).join(Account).where(Account.phone == phone))
+    if member is None:
+        raise NotFoundError("PHONE has no profile; sign in and complete Profile Setup first")
+    member.status = MemberStatus.ACTIVE
+    member.status_reason = None
+    member.is_administrator = True
+    record_action(session, AuditAction.ADMIN_GRANTED_BY_OPERATOR, None, member.id)
+    return member

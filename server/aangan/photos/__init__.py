@@ -1,0 +1,1 @@
+"""Upload and download routes, with the access rule of each photo purpose."""

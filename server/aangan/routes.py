@@ -1,0 +1,42 @@
+"""The HTTP interface, without the services behind it."""
+
+from fastapi import Depends, FastAPI
+from starlette.types import Lifespan
+
+from aangan import __version__
+from aangan.account.profile_router import router as profile_router
+from aangan.account.sign_in_router import router as sign_in_router
+from aangan.association.router import router as association_router
+from aangan.core.error_handlers import register_error_handlers
+from aangan.core.errors import ErrorResponse
+from aangan.gazetteer.router import router as gazetteer_router
+from aangan.members.access import require_account
+from aangan.members.router import router as member_router
+from aangan.moderation.member_router import router as admin_member_router
+from aangan.photos.router import router as photo_router
+
+ROUTERS = (
+    association_router,
+    member_router,
+    photo_router,
+    profile_router,
+    sign_in_router,
+    admin_member_router,
+)
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    app = FastAPI(
+        title="Aangan",
+        version=__version__,
+        lifespan=lifespan,
+        openapi_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    # The gazetteer is below the members layer, so its access level is declared here.
+    app.include_router(gazetteer_router, dependencies=[Depends(require_account)])
+    return app

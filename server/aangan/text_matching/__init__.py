@@ -1,0 +1,1 @@
+"""Pure functions that compare text across scripts and spellings."""

@@ -1,0 +1,50 @@
+"""Runs the server with stand-ins and the demo community."""
+
+import secrets
+from pathlib import Path
+
+import typer
+from pydantic import SecretStr
+from starlette.middleware.cors import CORSMiddleware
+
+from aangan.app import create_app
+from aangan.core.http_server import run_server
+from aangan.core.settings import Settings
+from aangan.migrations import migrate_database
+from dev.demo import load_demo_data
+from dev.demo.logins import format_test_logins
+from dev.senders import ConsoleSmsSender
+
+
+def get_or_create_secret(data_directory: Path) -> SecretStr:
+    secret_path = data_directory / "secret_key"
+    if not secret_path.exists():
+        secret_path.write_text(secrets.token_hex(32))
+    return SecretStr(secret_path.read_text())
+
+
+def serve_demo(
+    port: int = 8000,
+    host: str = "0.0.0.0",
+    data_directory: Path = Path(__file__).parent / "data",
+) -> None:
+    """The default host accepts phones on the same network."""
+    data_directory.mkdir(exist_ok=True)
+    settings = Settings(
+        data_directory=data_directory,
+        secret_key=get_or_create_secret(data_directory),
+        association_name="Shri Marudhar Agrawal Sabha",
+        contact_phone="9000000000",
+    )
+    migrate_database(settings.database_path)
+    app = create_app(settings, ConsoleSmsSender())
+    load_demo_data(app.state.services)
+    print(format_test_logins(), flush=True)
+    # The browser preview has another origin.
+    preview_app = CORSMiddleware(
+        app, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], expose_headers=["*"]
+    )
+    run_server(preview_app, host, port)
+
+
+typer.run(serve_demo)

@@ -1,0 +1,18 @@
+"""A fictional community."""
+
+from random import Random
+
+from aangan.auth.models import Account
+from aangan.core.records import count_records
+from aangan.core.services import Services
+from dev.demo.context import DemoContext
+from dev.demo.members import create_members
+
+
+def load_demo_data(services: Services) -> None:
+    """Do nothing if the database has an account."""
+    with services.database.begin_write() as session:
+        if count_records(session, Account):
+            return
+        context = DemoContext(session, services.settings.media_directory, Random(7))
+        create_members(context)

@@ -1,0 +1,33 @@
+from dataclasses import dataclass, field
+from io import BytesIO
+from pathlib import Path
+from random import Random
+
+from PIL.Image import Image
+from sqlalchemy.orm import Session
+
+from aangan.media.images import encode_photo_sizes
+from aangan.media.models import Photo
+from aangan.media.service import format_photo_url
+from aangan.media.storage import write_photo_files
+from aangan.members.models import Member
+from dev.demo.logins import Login
+
+
+@dataclass
+class DemoContext:
+    session: Session
+    media_directory: Path
+    random: Random
+    login_members: dict[Login, Member] = field(default_factory=dict)
+    # Active members without a test login.
+    members: list[Member] = field(default_factory=list)
+
+    def upload_photo(self, owner_id: int, image: Image) -> str:
+        source_file = BytesIO()
+        image.save(source_file, "JPEG", quality=95)
+        encoded_sizes = encode_photo_sizes(source_file, source_file.tell())
+        photo_id = write_photo_files(self.media_directory, encoded_sizes)
+        self.session.add(Photo(id=photo_id, owner_id=owner_id))
+        self.session.flush()
+        return format_photo_url(photo_id)

@@ -1,0 +1,8 @@
+"""Prints the OpenAPI document."""
+
+import json
+
+from aangan.core.openapi import build_openapi_document
+from aangan.routes import create_api
+
+print(json.dumps(build_openapi_document(create_api()), indent=2))

@@ -1,0 +1,73 @@
+import shutil
+from contextlib import closing
+from datetime import UTC, datetime
+
+import pytest
+import time_machine
+from fastapi.testclient import TestClient
+
+from aangan.app import create_app
+from aangan.core.settings import Settings
+from aangan.migrations import migrate_database
+from tests.support.community import Community
+from tests.support.gateway import RecordingGateway
+from tests.support.senders import RecordingSmsSender
+
+
+@pytest.fixture(scope="session")
+def template_database_path(tmp_path_factory):
+    database_path = tmp_path_factory.mktemp("template") / "template.sqlite3"
+    migrate_database(database_path)
+    return database_path
+
+
+@pytest.fixture
+def settings(tmp_path, template_database_path):
+    settings = Settings(data_directory=tmp_path / "data", secret_key="0123456789abcdef" * 4)
+    settings.data_directory.mkdir()
+    shutil.copy(template_database_path, settings.database_path)
+    return settings
+
+
+@pytest.fixture
+def sms_sender(monkeypatch):
+    monkeypatch.setattr("aangan.auth.codes.BCRYPT_ROUNDS", 4)
+    return RecordingSmsSender()
+
+
+@pytest.fixture
+def client(settings, sms_sender):
+    with TestClient(create_app(settings, sms_sender)) as client:
+        yield client
+
+
+@pytest.fixture
+def services(client):
+    return client.app.state.services
+
+
+@pytest.fixture
+def community(client, services):
+    return Community(client, services)
+
+
+@pytest.fixture
+def viewer(community):
+    return community.create_member(name="Zubin Wadia", gotra="Tayal", city="Surat", state="IN-GJ")
+
+
+@pytest.fixture
+def administrator(community):
+    return community.create_member(role="admin", name="Yamini Oberoi", gender="female")
+
+
+@pytest.fixture
+def clock():
+    with time_machine.travel(datetime(2027, 1, 10, 6, 0, tzinfo=UTC), tick=False) as clock:
+        yield clock
+
+
+@pytest.fixture
+def gateway():
+    with closing(RecordingGateway()) as gateway:
+        yield gateway
