@@ -1,0 +1,64 @@
+const { version } = require('./package.json');
+const englishPermissions = require('./src/i18n/permissions/en.json').ios;
+const { colors } = require('./src/theme/tokens.json');
+
+const applicationId = process.env.AANGAN_APPLICATION_ID ?? 'org.aangan.app';
+
+module.exports = {
+  name: 'Aangan',
+  slug: 'aangan',
+  scheme: 'aangan',
+  version,
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: './src/i18n/permissions/en.json', hi: './src/i18n/permissions/hi.json' },
+  ios: {
+    bundleIdentifier: applicationId,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: applicationId,
+    // Keeps cached member details out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: colors.light.accent,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: colors.light.background,
+        dark: { backgroundColor: colors.dark.background },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: englishPermissions.NSCameraUsageDescription,
+        photosPermission: englishPermissions.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: englishPermissions.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
+};

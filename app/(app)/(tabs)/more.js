@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
+import LockIcon from 'lucide-react-native/icons/lock';
+import LogOutIcon from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '../../../src/components/ui/Card';
+import { ListRow, RowGroup } from '../../../src/components/ui/ListRow';
+import { ScrollScreen } from '../../../src/components/ui/Screen';
+import { ScreenHeader } from '../../../src/components/ui/ScreenHeader';
+import { LanguageRow } from '../../../src/features/account/components/LanguageControls';
+import { DocumentLinks } from '../../../src/features/association/components/DocumentLinks';
+import { useSignOut } from '../../../src/features/auth/useSignOut';
+import { useHasRole, useOwnProfile } from '../../../src/features/members/api';
+import { MemberRow } from '../../../src/features/members/components/MemberRow';
+import { AdminPanelCard } from '../../../src/features/moderation/components/AdminPanelCard';
+
+export default function MoreScreen() {
+  const { t } = useTranslation();
+  const { data: profile } = useOwnProfile();
+  const isAdministrator = useHasRole('admin');
+  const confirmSignOut = useSignOut();
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          icon={LayoutGridIcon}
+          overline={t('account.overline')}
+          title={t('tabs.more')}
+        />
+      }
+    >
+      <RowGroup>
+        {profile && <MemberRow member={profile} subtitle={t('account.profileAndFamily')} />}
+      </RowGroup>
+      {isAdministrator && <AdminPanelCard />}
+      <Section title={t('account.settings')}>
+        <RowGroup>
+          <LanguageRow />
+          <ListRow
+            icon={LockIcon}
+            title={t('privacy.title')}
+            onPress={() => router.push('/privacy')}
+          />
+        </RowGroup>
+      </Section>
+      <RowGroup>
+        <ListRow
+          icon={LogOutIcon}
+          title={t('auth.signOut')}
+          trailing={null}
+          onPress={confirmSignOut}
+        />
+      </RowGroup>
+      <DocumentLinks />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryBoundary } from '../../src/components/ui/QueryBoundary';
+import { Screen, ScrollContent } from '../../src/components/ui/Screen';
+import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
+import { useOwnProfile, useUpdateProfile } from '../../src/features/members/api';
+import { PrivacyChoices } from '../../src/features/members/components/PrivacyChoices';
+import { PrivacyPreview } from '../../src/features/members/components/PrivacyPreview';
+import { mergePreferences } from '../../src/features/members/schema';
+
+function PrivacySettings({ profile }) {
+  const updateProfile = useUpdateProfile();
+  // Unsaved updates are shown at once, and disappear again if they fail.
+  const [pendingUpdates, setPendingUpdates] = useState([]);
+  const preferences = pendingUpdates.reduce(mergePreferences, profile);
+
+  async function saveUpdate(update) {
+    setPendingUpdates((updates) => [...updates, update]);
+    await Promise.allSettled([updateProfile.mutateAsync(update)]);
+    setPendingUpdates((updates) => updates.filter((otherUpdate) => otherUpdate !== update));
+  }
+
+  return (
+    <ScrollContent>
+      <PrivacyPreview profile={profile} privacy={preferences.privacy} />
+      <PrivacyChoices requiresNetwork preferences={preferences} onChange={saveUpdate} />
+    </ScrollContent>
+  );
+}
+
+export default function PrivacyScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader overline={t('privacy.overline')} title={t('privacy.title')} />}>
+      <QueryBoundary query={useOwnProfile()}>
+        {(profile) => <PrivacySettings profile={profile} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}

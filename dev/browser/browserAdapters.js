@@ -1,0 +1,15 @@
+import { deviceLocation } from '../../src/adapters/location';
+import { devicePhotos } from '../../src/adapters/photos';
+import { browserFiles } from './browserFiles';
+
+export const browserAdapters = {
+  files: browserFiles,
+  secureStorage: {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async (key) => localStorage.removeItem(key),
+  },
+  // These Expo modules have browser implementations.
+  location: deviceLocation,
+  photos: devicePhotos,
+};

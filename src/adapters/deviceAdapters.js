@@ -1,0 +1,11 @@
+import { deviceFiles } from './files';
+import { deviceLocation } from './location';
+import { devicePhotos } from './photos';
+import { deviceSecureStorage } from './secureStorage';
+
+export const deviceAdapters = {
+  files: deviceFiles,
+  location: deviceLocation,
+  photos: devicePhotos,
+  secureStorage: deviceSecureStorage,
+};

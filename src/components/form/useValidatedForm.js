@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { ApiError, translateError } from '../../api/errors';
+import { showErrorToast } from '../../lib/toasts';
+
+/**
+ * Returns a react-hook-form object with `submitForm`, which validates, ignores a second press and
+ * shows the server's field errors under their fields. `onSubmit` receives the parsed values.
+ */
+export function useValidatedForm({ schema, defaultValues, onSubmit }) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const isSubmittingRef = useRef(false);
+
+  async function submitValues(values) {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      form.setError('root', { message: error.code });
+      for (const [name, code] of Object.entries(error.body.fieldErrors ?? {})) {
+        form.setError(name, { message: code }, { shouldFocus: true });
+      }
+    }
+  }
+
+  function reportInvalidFields() {
+    // In a longer form, the invalid field can be off screen.
+    if (Object.keys(defaultValues).length > 3) {
+      showErrorToast(translateError({ code: 'validation_failed' }));
+    }
+  }
+
+  async function submitForm() {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    try {
+      await form.handleSubmit(submitValues, reportInvalidFields)();
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  }
+
+  return { ...form, submitForm, reportInvalidFields };
+}

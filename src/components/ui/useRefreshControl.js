@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { refreshConnectivity, useIsOnline } from '../../api/connectivity';
+import { useColors } from '../../theme/useColors';
+
+/** The indicator shows only for a pull, never for a background refetch. */
+export function useRefreshControl(refetchData) {
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    refreshConnectivity();
+    setIsRefreshing(true);
+    await refetchData();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <RefreshControl
+      // Offline, the refetch stays paused until the connection returns.
+      refreshing={isRefreshing && isOnline}
+      onRefresh={handleRefresh}
+      tintColor={colors.accentText}
+      colors={[colors.accentText]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import constraints from '../../../api/constraints.json';
+import { ChoiceField } from '../../../components/form/ChoiceField';
+import { BirthDateField, NameField } from '../../../components/form/TextField';
+import { translateOptions } from '../../../components/ui/Chip';
+import { PlaceField } from '../../gazetteer/components/CitySheet';
+import { GotraField } from '../../gotras/components/GotraSheet';
+
+export function PersonFields({ control }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <NameField control={control} name="name" label={t('profile.name')} />
+      <ChoiceField
+        control={control}
+        name="gender"
+        label={t('profile.gender')}
+        options={translateOptions(constraints.enums.Gender, 'genders')}
+      />
+      <BirthDateField control={control} name="dob" label={t('profile.dob')} />
+    </>
+  );
+}
+
+export function IdentityFields({ control }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <PersonFields control={control} />
+      <NameField control={control} name="fatherName" label={t('profile.fatherName')} />
+      <GotraField control={control} />
+      <PlaceField control={control} />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import account from './account.json';
+import association from './association.json';
+import auth from './auth.json';
+import chat from './chat.json';
+import common from './common.json';
+import facilities from './facilities.json';
+import gotras from './gotras.json';
+import members from './members.json';
+import moderation from './moderation.json';
+import news from './news.json';
+import photos from './photos.json';
+
+export const HINDI_RESOURCES = [
+  account,
+  association,
+  auth,
+  chat,
+  common,
+  facilities,
+  gotras,
+  members,
+  moderation,
+  news,
+  photos,
+];
