@@ -1,0 +1,37 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act } from '@testing-library/react-native';
+
+import { createStore } from '../../src/lib/store';
+
+const nodeFetch = globalThis.nodeNetworking.fetch;
+
+/** The phone's connection. It records every response that the app receives. */
+export const network = { status: createStore({ isConnected: true }), responses: [] };
+
+export function setConnected(isConnected) {
+  return act(async () => network.status.setState({ isConnected }));
+}
+
+// The app passes Request objects; the tests' own calls pass URLs and are never offline.
+globalThis.fetch = async (input, options) => {
+  if (typeof input === 'string') return nodeFetch(input, options);
+  if (!network.status.getState().isConnected) throw new TypeError('network is disconnected');
+  const response = await nodeFetch(input, options);
+  network.responses.push({
+    method: input.method,
+    url: input.url,
+    text: await response.clone().text(),
+  });
+  return response;
+};
+
+NetInfo.addEventListener.mockImplementation((listener) => {
+  const notifyListener = () => listener(network.status.getState());
+  notifyListener();
+  return network.status.subscribe(notifyListener);
+});
+
+beforeEach(() => {
+  network.status.setState({ isConnected: true });
+  network.responses = [];
+});
