@@ -12,11 +12,15 @@ from aangan.core.errors import ErrorResponse
 from aangan.gazetteer.router import router as gazetteer_router
 from aangan.members.access import require_account
 from aangan.members.router import router as member_router
+from aangan.moderation.gotra_router import router as admin_gotra_router
 from aangan.moderation.member_router import router as admin_member_router
+from aangan.nearby.router import router as nearby_router
 from aangan.photos.router import router as photo_router
 
 ROUTERS = (
     association_router,
+    nearby_router,
+    admin_gotra_router,
     member_router,
     photo_router,
     profile_router,

@@ -13,6 +13,8 @@ class AuditAction(StrEnum):
     MEMBER_SUSPENDED = auto()
     MEMBER_REINSTATED = auto()
     ADMIN_GRANTED_BY_OPERATOR = auto()
+    GOTRAS_MERGED = auto()
+    GOTRA_SPLIT = auto()
 
 
 class AuditEntry(Base):

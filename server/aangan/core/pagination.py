@@ -12,7 +12,7 @@ from sqlalchemy import ColumnElement, Row, Select, bindparam, tuple_
 from sqlalchemy.orm import QueryableAttribute, Session
 
 from aangan.core.errors import InvalidFieldsError
-from aangan.core.schemas import MAX_SQLITE_INTEGER, ApiModel, Timestamp
+from aangan.core.schemas import MAX_SQLITE_INTEGER, ApiModel, SearchText, Timestamp
 
 ItemType = TypeVar("ItemType")
 AnyRow = Row[*tuple[Any, ...]]
@@ -34,7 +34,12 @@ class PageRequest(ApiModel):
     limit: Annotated[int, Field(ge=1, le=100)] = 20
 
 
-PageQuery = Annotated[PageRequest, Query()]
+class SearchRequest(PageRequest):
+    q: SearchText = ""
+
+
+PageParameters = Annotated[PageRequest, Query()]
+SearchParameters = Annotated[SearchRequest, Query()]
 
 
 class Page(ApiModel, Generic[ItemType]):
@@ -87,7 +92,7 @@ class KeysetQuery:
     ) -> None:
         self._filters = filters or {}
         self._cursor_names = [f"cursor_{index}" for index in range(len(sort_columns))]
-        self.cursor_codec = CursorCodec([column.type.python_type for column in sort_columns])
+        self._cursor_codec = CursorCodec([column.type.python_type for column in sort_columns])
         named_columns = list(zip(self._cursor_names, sort_columns, strict=True))
         row_key = tuple_(*sort_columns)
         cursor_key = tuple_(*(bindparam(name, type_=column.type) for name, column in named_columns))
@@ -102,11 +107,11 @@ class KeysetQuery:
         self._statements: dict[tuple[tuple[str, ...], bool], AnySelect] = {}
 
     def fetch_page(self, session: Session, page: PageRequest, **parameters: Any) -> RowPage:
-        cursor_values = self.cursor_codec.decode_cursor(page.cursor) if page.cursor else ()
+        cursor_values = self._cursor_codec.decode_cursor(page.cursor) if page.cursor else ()
         rows = self.fetch_rows(session, cursor_values, page.limit + 1, parameters)
         if len(rows) <= page.limit:
             return RowPage(rows)
-        return RowPage(rows[:-1], self.cursor_codec.encode_cursor(self.get_sort_values(rows[-2])))
+        return RowPage(rows[:-1], self._cursor_codec.encode_cursor(self.get_sort_values(rows[-2])))
 
     def fetch_rows(
         self,
@@ -115,6 +120,7 @@ class KeysetQuery:
         row_limit: int,
         parameters: Mapping[str, Any],
     ) -> Sequence[AnyRow]:
+        """Return the rows after `cursor_values`. A `row_limit` of -1 returns all of them."""
         filter_names = tuple(name for name in self._filters if parameters.get(name) is not None)
         statement = self._get_statement(filter_names, has_cursor=bool(cursor_values))
         cursor_parameters = dict(zip(self._cursor_names, cursor_values, strict=False))

@@ -19,6 +19,9 @@ class City:
     lng: float
     population: int
 
+    def list_names(self) -> list[str]:
+        return [name for name in (self.names.en, self.names.hi) if name]
+
 
 def read_data_rows(file_name: str) -> Iterator[dict[str, str]]:
     with (files("aangan.gazetteer") / "data" / file_name).open(encoding="utf-8") as data_file:

@@ -26,6 +26,6 @@ def suggest_cities(q: SearchText = "") -> Page[Place]:
             state=city.state,
             state_names=get_state_names()[city.state],
         )
-        for city in service.suggest_cities(q, SUGGESTION_COUNT)
+        for city in service.get_city_index().search_items(q, SUGGESTION_COUNT)
     ]
     return Page(items=places, next_cursor=None)

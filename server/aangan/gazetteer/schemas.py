@@ -1,10 +1,11 @@
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import AfterValidator
 from pydantic_core import PydanticCustomError
 
-from aangan.core.schemas import ApiModel, LocalizedNames
+from aangan.core.schemas import ApiModel, LocalizedNames, SearchText
 from aangan.gazetteer.places import get_state_names
+from aangan.gazetteer.service import resolve_city_key
 
 
 def validate_state_code(state_code: str) -> str:
@@ -28,3 +29,15 @@ class Place(ApiModel):
     city_names: LocalizedNames | None
     state: str
     state_names: LocalizedNames
+
+
+class PlaceFilter(ApiModel):
+    state: StateCode | Literal[""] = ""
+    city: SearchText = ""
+
+    def get_place_parameters(self) -> dict[str, str | None]:
+        state = self.state or None
+        return {
+            "state": state,
+            "city_key": resolve_city_key(self.city, state) if self.city else None,
+        }

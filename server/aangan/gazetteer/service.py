@@ -1,11 +1,14 @@
 """Resolution and suggestion of city names."""
 
 from collections import defaultdict
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any, Protocol
 
 from aangan.gazetteer.places import City, get_cities, get_state_names
-from aangan.text_matching.normalization import normalize_text
+from aangan.text_matching.memory_index import MemoryIndex
+from aangan.text_matching.normalization import has_devanagari, normalize_text
+from aangan.text_matching.phonetics import compute_name_keys
+from aangan.text_matching.terms import compute_document_terms
 
 
 class PlaceRow(Protocol):
@@ -18,35 +21,47 @@ class PlaceRow(Protocol):
 
 
 @cache
-def get_cities_by_spelling() -> dict[str, list[City]]:
-    cities_by_spelling = defaultdict(list)
+def group_cities_by_key(key_name: str) -> dict[str, list[City]]:
+    """`key_name` is a field of `PhoneticKeys`. Each group starts with its largest city."""
+    cities_by_key = defaultdict(list)
     for city in get_cities().values():
-        for spelling in dict.fromkeys(map(normalize_text, city.spellings)):
-            cities_by_spelling[spelling].append(city)
-    return dict(cities_by_spelling)
+        for key in {getattr(compute_name_keys(spelling), key_name) for spelling in city.spellings}:
+            cities_by_key[key].append(city)
+    return dict(cities_by_key)
 
 
+def find_cities(city_text: str, key_name: str, state: str | None = None) -> list[City]:
+    key = getattr(compute_name_keys(city_text), key_name)
+    namesakes = group_cities_by_key(key_name).get(key, [])
+    return [city for city in namesakes if state in (None, city.state)]
+
+
+def find_city_keys(word: str) -> list[str]:
+    return [city.key for city in find_cities(word, "strict")]
+
+
+@lru_cache(maxsize=4096)
 def resolve_city_key(city_text: str, state: str | None) -> str:
     """Return one key for all spellings of a city. Without `state`, the largest namesake wins."""
+    cities = find_cities(city_text, "strict", state)
+    if not cities and has_devanagari(city_text):
+        # Without a listed Hindi name, only the sound of the English name can be compared.
+        cities = [city for city in find_cities(city_text, "folded", state) if not city.names.hi]
+    # A city's own name takes precedence over another city's alias or homophone.
     spelling = normalize_text(city_text)
-    namesakes = get_cities_by_spelling().get(spelling, [])
-    return next((city.key for city in namesakes if state in (None, city.state)), spelling)
+    cities.sort(key=lambda city: spelling not in map(normalize_text, city.list_names()))
+    return cities[0].key if cities else f"unlisted:{compute_name_keys(city_text).strict}"
 
 
-def suggest_cities(search_text: str, limit: int) -> list[City]:
-    prefix = normalize_text(search_text)
-    matches = {
-        city
-        for spelling, cities in get_cities_by_spelling().items()
-        if spelling.startswith(prefix)
-        for city in cities
-    }
-    return sorted(matches, key=lambda city: -city.population)[:limit]
+@cache
+def get_city_index() -> MemoryIndex[City]:
+    return MemoryIndex((city, city.spellings) for city in get_cities().values())
 
 
-def list_city_spellings(row: PlaceRow) -> list[str]:
+def compute_city_terms(row: PlaceRow) -> set[str]:
+    """The key is a term too, through which `find_city_keys` matches the city's aliases."""
     city = get_cities().get(row.city_key)
-    return [row.city, *(city.spellings if city else ())]
+    return {row.city_key, *compute_document_terms([row.city, *(city.list_names() if city else ())])}
 
 
 def get_place_fields(row: PlaceRow) -> dict[str, Any]:

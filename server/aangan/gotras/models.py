@@ -23,6 +23,7 @@ class GotraSpelling(Base):
     gotra_id: Mapped[int] = mapped_column(ForeignKey(Gotra.id))
     text: Mapped[str]
     normalized_text: Mapped[str] = mapped_column(unique=True)
+    strict_key: Mapped[str] = mapped_column(index=True)
 
 
 class GotraColumns:

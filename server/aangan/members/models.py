@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from aangan.auth.models import Account
 from aangan.core.models import Base, CreationTime
 from aangan.core.schemas import Language
+from aangan.core.search_index import SearchIndex
 from aangan.gazetteer.models import PlaceColumns
 from aangan.gotras.models import GotraColumns, create_gotra_constraint
 from aangan.media.models import Photo
@@ -33,6 +34,7 @@ class Member(PlaceColumns, GotraColumns, Base):
         create_gotra_constraint(),
         Index(None, "status", "sort_name"),
         Index(None, "status", "submitted_at"),
+        Index(None, "status", "geohash", "lat", "lng"),
         Index(None, "gotra_id", "status", "sort_name"),
         Index(None, "state", "shows_city", "status", "sort_name"),
         Index(None, "city_key", "shows_city", "status", "sort_name"),
@@ -69,6 +71,9 @@ class Member(PlaceColumns, GotraColumns, Base):
     submitted_at: Mapped[CreationTime]
     # Also the time at which the member accepted the terms.
     created_at: Mapped[CreationTime]
+
+
+MEMBER_SEARCH_INDEX = SearchIndex("member_search_terms", Member.id)
 
 
 class Block(Base):

@@ -8,6 +8,7 @@ from aangan.core.dates import get_current_time
 from aangan.core.errors import InvalidFieldsError
 from aangan.core.schemas import Language
 from aangan.gazetteer.service import resolve_city_key
+from aangan.geo.coordinates import round_coordinate
 from aangan.geo.geohash import encode_geohash
 from aangan.gotras.service import resolve_gotra
 from aangan.media.models import PhotoPurpose
@@ -22,9 +23,8 @@ from aangan.members.schemas import (
     ProfileUpdate,
     Visibility,
 )
-from aangan.text_matching.normalization import normalize_text
+from aangan.text_matching.honorifics import compute_sort_key
 
-COORDINATE_DECIMAL_COUNT = 2
 # A 150 m cell, which holds at most one rounded position.
 MEMBER_GEOHASH_PRECISION = 7
 SCALAR_PREFERENCE_NAMES = {"language", "allow_chat"}
@@ -33,7 +33,7 @@ SCALAR_PREFERENCE_NAMES = {"language", "allow_chat"}
 def apply_identity(session: Session, member: Member, changes: dict[str, Any]) -> None:
     for field_name in Identity.model_fields.keys() & changes.keys():
         setattr(member, field_name, changes[field_name])
-    member.sort_name = normalize_text(member.name)
+    member.sort_name = compute_sort_key(member.name)
     member.city_key = resolve_city_key(member.city, member.state)
     resolve_gotra(session, member)
 
@@ -48,8 +48,8 @@ def apply_location(member: Member, update: PreferencesUpdate) -> None:
     if not is_sharing:
         member.lat = member.lng = member.geohash = None
     elif update.lat is not None and update.lng is not None:
-        member.lat = round(update.lat, COORDINATE_DECIMAL_COUNT)
-        member.lng = round(update.lng, COORDINATE_DECIMAL_COUNT)
+        member.lat = round_coordinate(update.lat)
+        member.lng = round_coordinate(update.lng)
         member.geohash = encode_geohash(member.lat, member.lng, MEMBER_GEOHASH_PRECISION)
     elif not was_sharing or (update.lat, update.lng) != (None, None):
         field_name = "lat" if update.lat is None else "lng"

@@ -5,9 +5,10 @@ from fastapi import APIRouter, Query
 from aangan.core.pagination import Page
 from aangan.core.schemas import Id, SearchText
 from aangan.core.services import AppServices
+from aangan.gotras.schemas import GotraOption
 from aangan.members import directory
 from aangan.members.access import ActiveMember, SignedInAccount
-from aangan.members.schemas import DirectoryRequest, DirectorySummary, GotraOption, PublicMember
+from aangan.members.schemas import DirectoryRequest, DirectorySummary, PublicMember
 from aangan.members.visibility import get_visible_member
 
 router = APIRouter(tags=["members"])

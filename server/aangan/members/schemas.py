@@ -6,7 +6,7 @@ from pydantic import AfterValidator, ConfigDict, Field
 from pydantic_core import PydanticCustomError
 
 from aangan.core.dates import calculate_age, get_date_in_india
-from aangan.core.pagination import PageRequest
+from aangan.core.pagination import SearchRequest
 from aangan.core.schemas import (
     OMITTED,
     ApiModel,
@@ -19,7 +19,7 @@ from aangan.core.schemas import (
     SearchText,
     UpdateModel,
 )
-from aangan.gazetteer.schemas import Place, StateCode
+from aangan.gazetteer.schemas import Place, PlaceFilter, StateCode
 from aangan.geo.coordinates import Latitude, Longitude
 from aangan.media.service import PhotoUrl
 from aangan.members.models import Gender, MemberStatus
@@ -155,17 +155,9 @@ class PublicMember(ApiModel):
     state_names: Omittable[LocalizedNames] = None
 
 
-class DirectoryRequest(PageRequest):
-    q: SearchText = ""
-    state: StateCode | Literal[""] = ""
+class DirectoryRequest(SearchRequest, PlaceFilter):
     gotra: SearchText = ""
-    city: SearchText = ""
 
 
 class DirectorySummary(ApiModel):
     member_count: int
-
-
-class GotraOption(ApiModel):
-    id: Id
-    names: LocalizedNames

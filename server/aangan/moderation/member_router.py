@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from aangan.core.pagination import KeysetQuery, Page, PageQuery
+from aangan.core.pagination import KeysetQuery, Page, PageParameters
 from aangan.core.records import count_records, get_record
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
@@ -31,7 +31,7 @@ def get_admin_summary(_viewer: Administrator, services: AppServices) -> AdminSum
 
 @router.get("/applicants")
 def list_applicants(
-    page: PageQuery, _viewer: Administrator, services: AppServices
+    page: PageParameters, _viewer: Administrator, services: AppServices
 ) -> Page[Profile]:
     with services.database.begin_read() as session:
         return APPLICANT_QUERY.fetch_page(session, page).map_rows(build_profile)

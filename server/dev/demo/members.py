@@ -8,7 +8,7 @@ from aangan.auth.devices import get_or_create_account
 from aangan.core.dates import calculate_age, get_current_time, get_date_in_india
 from aangan.gazetteer.places import get_cities
 from aangan.gazetteer.service import resolve_city_key
-from aangan.gotras.service import create_spelling
+from aangan.gotras.service import get_or_create_spelling
 from aangan.members.models import Gender, Member, MemberStatus
 from aangan.members.profile_updates import create_profile
 from aangan.members.schemas import ProfileCreate
@@ -101,7 +101,7 @@ def create_login_members(context: DemoContext) -> None:
 def create_members(context: DemoContext) -> None:
     for spellings in names.GOTRAS:
         for spelling in spellings:
-            create_spelling(context.session, spelling)
+            get_or_create_spelling(context.session, spelling)
     create_login_members(context)
     for index in range(MEMBER_COUNT + APPLICANT_COUNT):
         is_active = index < MEMBER_COUNT

@@ -16,3 +16,10 @@ def test_namesakes_resolve_by_state():
 def test_states_have_a_name_in_each_language(viewer):
     expected_state = {"code": "IN-RJ", "names": {"en": "Rajasthan", "hi": "राजस्थान"}}
     assert expected_state in viewer.list_items("/gazetteer/states")
+
+
+@pytest.mark.parametrize(
+    ("hindi_name", "english_name"), [("लक्ष्मणगढ़", "Laxmangarh"), ("फुलेरा", "Phulera")]
+)
+def test_town_without_a_hindi_name_resolves_by_sound(hindi_name, english_name):
+    assert resolve_city_key(hindi_name, "IN-RJ") == resolve_city_key(english_name, "IN-RJ")

@@ -1,7 +1,5 @@
 import pytest
 
-from aangan.members.models import Block
-
 
 @pytest.mark.parametrize(
     ("field_name", "expected_keys"),
@@ -27,7 +25,8 @@ def test_directory_hides_fields_from_administrators(administrator, viewer):
 
 
 @pytest.mark.parametrize(
-    "parameters", [{"q": "jaipur"}, {"q": "anil jaipur"}, {"city": "Jaipur"}, {"state": "IN-RJ"}]
+    "parameters",
+    [{"q": "jaipur"}, {"q": "anil jaipur"}, {"q": "जयपुर"}, {"city": "Jaipur"}, {"state": "IN-RJ"}],
 )
 def test_hidden_city_takes_no_part_in_search(community, viewer, parameters):
     community.create_member().patch("/me", privacy={"city": "none"})
@@ -35,13 +34,12 @@ def test_hidden_city_takes_no_part_in_search(community, viewer, parameters):
 
 
 @pytest.fixture(params=["pending", "rejected", "suspended", "blocked", "blocker"])
-def invisible_member(request, community, services, viewer):
+def invisible_member(request, community, viewer):
     if not request.param.startswith("block"):
         return community.create_member(status=request.param)
     member = community.create_member()
     blocker, blocked = (viewer, member) if request.param == "blocked" else (member, viewer)
-    with services.database.begin_write() as session:
-        session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id))
+    community.create_block(blocker, blocked)
     return member
 
 

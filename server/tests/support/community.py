@@ -6,7 +6,7 @@ from itertools import count
 from PIL import Image
 
 from aangan.auth.devices import get_or_create_account, issue_token
-from aangan.members.models import Member, MemberStatus
+from aangan.members.models import Block, Member, MemberStatus
 
 PROFILE = {
     "name": "Anil Agrawal",
@@ -114,3 +114,7 @@ class Community:
             member.is_administrator = role == "admin"
             member.is_representative = role == "rep"
         return caller
+
+    def create_block(self, blocker, blocked):
+        with self.services.database.begin_write() as session:
+            session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id))

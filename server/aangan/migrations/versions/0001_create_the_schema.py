@@ -1,4 +1,4 @@
-"""Create accounts and members."""
+"""Create the schema."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -53,6 +53,8 @@ def upgrade() -> None:
                 "member_suspended",
                 "member_reinstated",
                 "admin_granted_by_operator",
+                "gotras_merged",
+                "gotra_split",
                 name="auditaction",
                 native_enum=False,
                 length=40,
@@ -103,6 +105,7 @@ def upgrade() -> None:
         sa.Column("gotra_id", sa.Integer(), nullable=False),
         sa.Column("text", sa.String(), nullable=False),
         sa.Column("normalized_text", sa.String(), nullable=False),
+        sa.Column("strict_key", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(
             ["gotra_id"], ["gotras.id"], name=op.f("fk_gotra_spellings_gotra_id")
         ),
@@ -111,6 +114,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("normalized_text", name=op.f("uq_gotra_spellings_normalized_text")),
         sqlite_autoincrement=True,
     )
+    with op.batch_alter_table("gotra_spellings", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_gotra_spellings_strict_key"), ["strict_key"], unique=False
+        )
+
     op.create_table(
         "photos",
         sa.Column("id", sa.String(), nullable=False),
@@ -212,6 +220,11 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_members_state_shows_city_status_sort_name"),
             ["state", "shows_city", "status", "sort_name"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_members_status_geohash_lat_lng"),
+            ["status", "geohash", "lat", "lng"],
             unique=False,
         )
         batch_op.create_index(
