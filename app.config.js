@@ -33,6 +33,8 @@ module.exports = {
   plugins: [
     'expo-router',
     'expo-localization',
+    // Google's map view crashes without a key. With an invalid one, it shows pins and no tiles.
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.AANGAN_MAPS_API_KEY ?? 'unset' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -1,8 +1,10 @@
 import { deviceLocation } from '../../src/adapters/location';
 import { devicePhotos } from '../../src/adapters/photos';
 import { browserFiles } from './browserFiles';
+import { SchematicMap } from './SchematicMap';
 
 export const browserAdapters = {
+  MapView: SchematicMap,
   files: browserFiles,
   secureStorage: {
     getItem: async (key) => localStorage.getItem(key),

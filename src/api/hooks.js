@@ -52,7 +52,7 @@ export function useApiQuery(path, options = {}) {
   });
 }
 
-function flattenPages({ pages }) {
+export function flattenPages({ pages }) {
   return pages.flatMap((page) => page.items);
 }
 

@@ -10,7 +10,11 @@ export function roundPosition({ lat, lng }) {
  * 'disabled' or 'timeout'.
  */
 export async function locateDevice(locationAdapter) {
-  if ((await locationAdapter.requestPermission()) !== 'granted') return { failure: 'denied' };
+  // On Android, even a request for a granted permission takes the app out of the foreground.
+  const isGranted =
+    (await locationAdapter.getPermission()) === 'granted' ||
+    (await locationAdapter.requestPermission()) === 'granted';
+  if (!isGranted) return { failure: 'denied' };
   if (!(await locationAdapter.isServiceEnabled())) return { failure: 'disabled' };
   let timer;
   const position = await Promise.race([

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { uploadFileWithFetch } from '../../dev/browser/browserFiles';
+import { SchematicMap } from '../../dev/browser/SchematicMap';
 
 export function createDataUri(content) {
   return `data:application/octet-stream;base64,${Buffer.from(content).toString('base64')}`;
@@ -16,6 +17,7 @@ export function createFakeAdapters(apiUrl) {
   const secrets = new Map();
   return {
     apiUrl,
+    MapView: SchematicMap,
     crashReporter: { reportError: jest.fn() },
     files: { uploadFile: jest.fn(uploadFileWithFetch), eraseAccountFiles: jest.fn() },
     location: {

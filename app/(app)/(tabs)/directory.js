@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipScroller } from '../../../src/components/ui/Chip';
+import { Chip, ChipScroller } from '../../../src/components/ui/Chip';
 import { PagedList } from '../../../src/components/ui/PagedList';
 import { Screen } from '../../../src/components/ui/Screen';
 import { ScreenHeader } from '../../../src/components/ui/ScreenHeader';
@@ -39,7 +41,14 @@ export default function DirectoryScreen() {
               : t('directory.members')
           }
           title={t('directory.title')}
-        />
+        >
+          <Chip
+            tone="surface"
+            icon={MapPinIcon}
+            label={t('nearby.title')}
+            onPress={() => router.push('/nearby')}
+          />
+        </ScreenHeader>
       }
       toolbar={
         <>

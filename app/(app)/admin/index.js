@@ -1,6 +1,10 @@
+import { router } from 'expo-router';
+import GitMergeIcon from 'lucide-react-native/icons/git-merge';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Section } from '../../../src/components/ui/Card';
+import { ListRow, RowGroup } from '../../../src/components/ui/ListRow';
 import { QueryBoundary } from '../../../src/components/ui/QueryBoundary';
 import { Screen, ScrollContent } from '../../../src/components/ui/Screen';
 import { ScreenHeader } from '../../../src/components/ui/ScreenHeader';
@@ -26,6 +30,15 @@ export default function AdminPanelScreen() {
                 href="/admin/applicants"
               />
             </View>
+            <Section title={t('admin.records')}>
+              <RowGroup>
+                <ListRow
+                  icon={GitMergeIcon}
+                  title={t('gotras.spellings')}
+                  onPress={() => router.push('/admin/gotras')}
+                />
+              </RowGroup>
+            </Section>
           </ScrollContent>
         )}
       </QueryBoundary>

@@ -5,6 +5,10 @@ const login = 'administrator';
 module.exports = [
   { name: 'admin', login, path: '/admin' },
   ...createScenarios(
+    { name: 'admin-gotras', login, path: '/admin/gotras' },
+    { spellings: pressInOrder('Goyal · Goel · गोयल') },
+  ),
+  ...createScenarios(
     { name: 'admin-applicants', login, path: '/admin/applicants' },
     createListStates('/admin/applicants'),
   ),

@@ -31,7 +31,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const lengthError =
     value.trim().length > lengthLimit ? { message: 'string_too_long' } : undefined;
-  const lengthHint = lengthLimit && `${formatNumber(value.length)} / ${formatNumber(lengthLimit)}`;
+  const lengthHint =
+    lengthLimit && `${formatNumber(value.length)}\u00A0/\u00A0${formatNumber(lengthLimit)}`;
 
   function handleBlur() {
     setIsFocused(false);

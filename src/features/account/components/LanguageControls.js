@@ -25,7 +25,7 @@ export function LanguageCards() {
             role="radio"
             aria-checked={value === i18n.language}
             className={mergeClassNames(
-              'min-h-[60px] flex-row items-center justify-between border-2 py-2',
+              'min-h-[60px] flex-row items-center justify-between gap-1 border-2 px-3.5 py-2',
               value === i18n.language ? 'border-textPrimary' : 'border-surface',
             )}
             onPress={() => setLanguage(value)}

@@ -7,6 +7,7 @@ import facilities from './facilities.json';
 import gotras from './gotras.json';
 import members from './members.json';
 import moderation from './moderation.json';
+import nearby from './nearby.json';
 import news from './news.json';
 import photos from './photos.json';
 
@@ -20,6 +21,7 @@ export const HINDI_RESOURCES = [
   gotras,
   members,
   moderation,
+  nearby,
   news,
   photos,
 ];
