@@ -8,6 +8,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
 from aangan.core.database import Database
+from aangan.core.push import PushSender
 from aangan.core.services import Services
 from aangan.core.settings import Settings
 from aangan.core.sms import SmsSender
@@ -28,9 +29,13 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
     services.database.close()
 
 
-def create_app(settings: Settings, sms_sender: SmsSender) -> FastAPI:
+def create_app(
+    settings: Settings, sms_sender: SmsSender, push_sender: PushSender | None = None
+) -> FastAPI:
     app = create_api(run_services)
-    app.state.services = Services(settings, Database(settings.database_path), sms_sender)
+    app.state.services = Services(
+        settings, Database(settings.database_path), sms_sender, push_sender
+    )
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(
         RequestBodyLimitMiddleware, max_body_size=MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES

@@ -11,6 +11,7 @@ from aangan.core.database import Database
 from aangan.core.errors import ApiError
 from aangan.core.http_server import run_server
 from aangan.core.phone_numbers import parse_mobile_phone
+from aangan.core.push import PushWebhookSettings, WebhookPushSender
 from aangan.core.settings import ConfigurationError, Settings, StorageSettings, load_settings
 from aangan.core.sms import HttpSmsSender, SmsGatewaySettings
 from aangan.migrations import migrate_database
@@ -19,7 +20,7 @@ from aangan.moderation.membership import grant_administrator
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 
 
-class ProductionSettings(Settings, SmsGatewaySettings):
+class ProductionSettings(Settings, SmsGatewaySettings, PushWebhookSettings):
     pass
 
 
@@ -34,7 +35,10 @@ def apply_migrations() -> None:
 def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
     """Run the server."""
     settings = load_settings(ProductionSettings)
-    run_server(create_app(settings, HttpSmsSender(settings)), host, port)
+    push_sender = (
+        WebhookPushSender(settings.push_webhook_url) if settings.push_webhook_url else None
+    )
+    run_server(create_app(settings, HttpSmsSender(settings), push_sender), host, port)
 
 
 @cli.command("grant-admin")

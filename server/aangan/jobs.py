@@ -7,6 +7,8 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from aangan.auth.codes import delete_expired_codes
 from aangan.auth.devices import delete_idle_devices
 from aangan.core.services import Services
+from aangan.notifications.delivery import deliver_notifications
+from aangan.notifications.models import Channel
 
 
 def delete_expired_data(services: Services) -> None:
@@ -19,4 +21,6 @@ def delete_expired_data(services: Services) -> None:
 def create_scheduler(services: Services) -> BackgroundScheduler:
     scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     scheduler.add_job(delete_expired_data, "interval", [services], minutes=15)
+    for channel in Channel:
+        scheduler.add_job(deliver_notifications, "interval", [services, channel], seconds=1)
     return scheduler

@@ -15,10 +15,14 @@ from aangan.members.router import router as member_router
 from aangan.moderation.gotra_router import router as admin_gotra_router
 from aangan.moderation.member_router import router as admin_member_router
 from aangan.nearby.router import router as nearby_router
+from aangan.news.router import router as news_router
+from aangan.notifications.router import router as notification_router
 from aangan.photos.router import router as photo_router
 
 ROUTERS = (
     association_router,
+    notification_router,
+    news_router,
     nearby_router,
     admin_gotra_router,
     member_router,

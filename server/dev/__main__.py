@@ -13,7 +13,7 @@ from aangan.core.settings import Settings
 from aangan.migrations import migrate_database
 from dev.demo import load_demo_data
 from dev.demo.logins import format_test_logins
-from dev.senders import ConsoleSmsSender
+from dev.senders import ConsoleSmsSender, RecordingPushSender
 
 
 def get_or_create_secret(data_directory: Path) -> SecretStr:
@@ -37,7 +37,7 @@ def serve_demo(
         contact_phone="9000000000",
     )
     migrate_database(settings.database_path)
-    app = create_app(settings, ConsoleSmsSender())
+    app = create_app(settings, ConsoleSmsSender(), RecordingPushSender())
     load_demo_data(app.state.services)
     print(format_test_logins(), flush=True)
     # The browser preview has another origin.

@@ -4,11 +4,13 @@ from datetime import UTC, datetime
 
 import pytest
 import time_machine
+from apscheduler.schedulers.background import BackgroundScheduler
 from fastapi.testclient import TestClient
 
 from aangan.app import create_app
 from aangan.core.settings import Settings
 from aangan.migrations import migrate_database
+from dev.senders import RecordingPushSender
 from tests.support.community import Community
 from tests.support.gateway import RecordingGateway
 from tests.support.senders import RecordingSmsSender
@@ -36,8 +38,15 @@ def sms_sender(monkeypatch):
 
 
 @pytest.fixture
-def client(settings, sms_sender):
-    with TestClient(create_app(settings, sms_sender)) as client:
+def push_sender():
+    return RecordingPushSender()
+
+
+@pytest.fixture
+def client(settings, sms_sender, push_sender, monkeypatch):
+    # Tests run the jobs themselves.
+    monkeypatch.setattr("aangan.app.create_scheduler", lambda _services: BackgroundScheduler())
+    with TestClient(create_app(settings, sms_sender, push_sender)) as client:
         yield client
 
 

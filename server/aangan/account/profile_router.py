@@ -4,6 +4,8 @@ from aangan.core.services import AppServices
 from aangan.members import profile_updates, profiles
 from aangan.members.access import SignedInAccount
 from aangan.members.schemas import OwnProfile, ProfileCreate, ProfileUpdate
+from aangan.notifications.kinds import NotificationKind
+from aangan.notifications.service import notify_administrators
 
 router = APIRouter(prefix="/me", tags=["account"])
 
@@ -20,6 +22,7 @@ def create_profile(
 ) -> OwnProfile:
     with services.database.begin_write() as session:
         profile_updates.create_profile(session, viewer.id, body)
+        notify_administrators(session, NotificationKind.APPLICATION_RECEIVED)
         return profiles.get_own_profile(session, viewer.id)
 
 
@@ -28,5 +31,7 @@ def update_profile(
     body: ProfileUpdate, viewer: SignedInAccount, services: AppServices
 ) -> OwnProfile:
     with services.database.begin_write() as session:
-        profile_updates.update_profile(session, viewer.id, body)
+        is_resubmission = profile_updates.update_profile(session, viewer.id, body)
+        if is_resubmission:
+            notify_administrators(session, NotificationKind.APPLICATION_RECEIVED)
         return profiles.get_own_profile(session, viewer.id)

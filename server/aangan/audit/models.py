@@ -15,6 +15,9 @@ class AuditAction(StrEnum):
     ADMIN_GRANTED_BY_OPERATOR = auto()
     GOTRAS_MERGED = auto()
     GOTRA_SPLIT = auto()
+    POST_CREATED = auto()
+    POST_UPDATED = auto()
+    POST_DELETED = auto()
 
 
 class AuditEntry(Base):

@@ -18,3 +18,11 @@ def calculate_age(dob: date) -> int:
     today = get_date_in_india()
     is_before_birthday = (today.month, today.day) < (dob.month, dob.day)
     return today.year - dob.year - int(is_before_birthday)
+
+
+def get_end_of_day_in_india(timestamp: datetime) -> datetime:
+    return (
+        timestamp.astimezone(INDIA_TIME_ZONE)
+        .replace(hour=23, minute=59, second=59, microsecond=0)
+        .astimezone(UTC)
+    )

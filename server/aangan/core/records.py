@@ -1,8 +1,9 @@
-"""Lookups that many services repeat."""
+"""Record operations that many services need."""
 
-from typing import TypeVar
+from collections.abc import Mapping
+from typing import Any, TypeVar
 
-from sqlalchemy import ColumnExpressionArgument, func, select
+from sqlalchemy import ColumnExpressionArgument, exists, func, select
 from sqlalchemy.orm import Session
 
 from aangan.core.errors import NotFoundError
@@ -22,3 +23,12 @@ def count_records(
     session: Session, model: type[Base], *conditions: ColumnExpressionArgument[bool]
 ) -> int:
     return session.execute(select(func.count()).select_from(model).where(*conditions)).scalar_one()
+
+
+def has_record(session: Session, *conditions: ColumnExpressionArgument[bool]) -> bool:
+    return session.execute(select(exists().where(*conditions))).scalar_one()
+
+
+def set_attributes(record: Base, values: Mapping[str, Any]) -> None:
+    for name, value in values.items():
+        setattr(record, name, value)

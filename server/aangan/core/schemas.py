@@ -50,7 +50,7 @@ class Language(StrEnum):
 
 
 class LocalizedNames(ApiModel):
-    """The name of a city, state or gotra in each language in which it is known."""
+    """A name or title in each language in which it is known."""
 
     en: str | None
     hi: str | None
@@ -110,6 +110,10 @@ Id = Annotated[
 Name = Annotated[
     str, Field(min_length=1, max_length=100), SINGLE_LINE, AfterValidator(require_letter)
 ]
+# Chosen by the app, so that the server can recognize a repeated write.
+ClientId = Annotated[str, Field(min_length=1, max_length=100), SINGLE_LINE]
+Title = Annotated[str, Field(min_length=1, max_length=120), SINGLE_LINE]
+BodyText = Annotated[str, Field(min_length=1, max_length=5000), MULTILINE]
 SearchText = Annotated[str, Field(max_length=100), SINGLE_LINE]
 CalendarDate = Annotated[
     date, BeforeValidator(require_iso_date), AfterValidator(require_supported_year)

@@ -7,6 +7,7 @@ from fastapi import Depends
 from starlette.requests import HTTPConnection
 
 from aangan.core.database import Database
+from aangan.core.push import PushSender
 from aangan.core.rate_limits import RateLimiter
 from aangan.core.settings import Settings
 from aangan.core.sms import SmsSender
@@ -17,6 +18,7 @@ class Services:
     settings: Settings
     database: Database
     sms_sender: SmsSender
+    push_sender: PushSender | None
     rate_limiter: RateLimiter = field(default_factory=RateLimiter)
 
 

@@ -71,6 +71,8 @@ class Settings(StorageSettings):
     sms_daily_limit: PositiveInt = 2000
     sms_code_text_en: CodeTemplate = "{code} is your Aangan code. Do not share it with anyone."
     sms_code_text_hi: CodeTemplate = "{code} आपका आँगन कोड है। इसे किसी को न बताएँ।"
+    sms_approval_text_en: str = "The committee has approved your membership. Welcome to Aangan."
+    sms_approval_text_hi: str = "समिति ने आपकी सदस्यता स्वीकार कर ली है। आँगन में आपका स्वागत है।"
 
     @field_validator("secret_key")
     @classmethod

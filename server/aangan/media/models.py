@@ -9,6 +9,7 @@ from aangan.core.models import Base, CreationTime
 
 class PhotoPurpose(StrEnum):
     PROFILE = auto()
+    POST = auto()
 
 
 class Photo(Base):

@@ -34,6 +34,8 @@ class Member(PlaceColumns, GotraColumns, Base):
         create_gotra_constraint(),
         Index(None, "status", "sort_name"),
         Index(None, "status", "submitted_at"),
+        Index(None, "is_administrator", "status"),
+        Index(None, "is_representative", "status"),
         Index(None, "status", "geohash", "lat", "lng"),
         Index(None, "gotra_id", "status", "sort_name"),
         Index(None, "state", "shows_city", "status", "sort_name"),
@@ -62,6 +64,8 @@ class Member(PlaceColumns, GotraColumns, Base):
     shows_gender: Mapped[bool] = mapped_column(default=True)
     shows_family: Mapped[bool] = mapped_column(default=True)
     allow_chat: Mapped[bool] = mapped_column(default=True)
+    allow_push: Mapped[bool] = mapped_column(default=True)
+    last_read_notification_id: Mapped[int] = mapped_column(default=0)
 
     # Null unless the member shares their location.
     lat: Mapped[float | None]

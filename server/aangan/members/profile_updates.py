@@ -27,7 +27,7 @@ from aangan.text_matching.honorifics import compute_sort_key
 
 # A 150 m cell, which holds at most one rounded position.
 MEMBER_GEOHASH_PRECISION = 7
-SCALAR_PREFERENCE_NAMES = {"language", "allow_chat"}
+SCALAR_PREFERENCE_NAMES = {"language", "allow_chat", "allow_push"}
 
 
 def apply_identity(session: Session, member: Member, changes: dict[str, Any]) -> None:
@@ -83,16 +83,19 @@ def create_profile(session: Session, account_id: int, profile: ProfileCreate) ->
     return member
 
 
-def update_profile(session: Session, account_id: int, update: ProfileUpdate) -> None:
-    """A rejected applicant who saves an identity field resubmits the application."""
+def update_profile(session: Session, account_id: int, update: ProfileUpdate) -> bool:
+    """Return True if the update resubmits a rejected application, as any identity field does."""
+    is_resubmission = False
     member = session.get(Member, account_id)
     if member is None:
         raise ProfileNotFoundError(f"account {account_id} has no profile")
     if update.model_fields_set & Identity.model_fields.keys():
         apply_identity(session, member, update.get_changes())
-        if member.status is MemberStatus.REJECTED:
+        is_resubmission = member.status is MemberStatus.REJECTED
+        if is_resubmission:
             member.status = MemberStatus.PENDING
             member.status_reason = None
             member.submitted_at = get_current_time()
     apply_preferences(session, member, update)
     index_member(session, member)
+    return is_resubmission

@@ -73,6 +73,7 @@ class PreferencesUpdate(UpdateModel):
     photo_url: PhotoUrl | None = OMITTED
     privacy: Privacy = OMITTED
     allow_chat: bool = OMITTED
+    allow_push: bool = OMITTED
     share_location: bool = OMITTED
     lat: Latitude | None = OMITTED
     lng: Longitude | None = OMITTED
@@ -131,6 +132,7 @@ class OwnProfile(Profile):
     language: Language
     privacy: Privacy
     allow_chat: bool
+    allow_push: bool
     share_location: bool
     lat: float | None
     lng: float | None

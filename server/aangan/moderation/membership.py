@@ -10,6 +10,8 @@ from aangan.core.errors import NotFoundError
 from aangan.members.administrators import reject_last_administrator
 from aangan.members.errors import StatusConflictError
 from aangan.members.models import Member, MemberStatus
+from aangan.notifications.kinds import NotificationKind
+from aangan.notifications.service import notify_member
 
 STATUS_TRANSITIONS = {
     (MemberStatus.PENDING, MemberStatus.ACTIVE): AuditAction.MEMBER_APPROVED,
@@ -33,6 +35,8 @@ def change_status(
     member.status = status
     member.status_reason = None if status is MemberStatus.ACTIVE else reason or None
     record_action(session, action, actor_id, member.id)
+    if action is AuditAction.MEMBER_APPROVED:
+        notify_member(session, member.id, NotificationKind.MEMBERSHIP_APPROVED)
 
 
 def grant_administrator(session: Session, phone: str) -> Member:

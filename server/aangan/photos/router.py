@@ -15,11 +15,13 @@ from aangan.media.service import format_photo_url
 from aangan.media.storage import get_photo_path, write_photo_files
 from aangan.members import visibility as member_visibility
 from aangan.members.access import SignedInAccount, Viewer
+from aangan.news import service as news_service
 
 MEMBER_UPLOAD_LIMIT = RateLimit("uploads per member per hour", 120, timedelta(hours=1))
 APPLICANT_UPLOAD_LIMIT = RateLimit("uploads per applicant per hour", 20, timedelta(hours=1))
 ACCESS_RULES: dict[PhotoPurpose, Callable[[Session, Viewer, str], bool]] = {
     PhotoPurpose.PROFILE: member_visibility.can_view_photo,
+    PhotoPurpose.POST: news_service.can_view_photo,
 }
 
 router = APIRouter(prefix="/media", tags=["photos"])

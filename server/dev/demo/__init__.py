@@ -7,6 +7,7 @@ from aangan.core.records import count_records
 from aangan.core.services import Services
 from dev.demo.context import DemoContext
 from dev.demo.members import create_members
+from dev.demo.news import create_posts
 
 
 def load_demo_data(services: Services) -> None:
@@ -16,3 +17,4 @@ def load_demo_data(services: Services) -> None:
             return
         context = DemoContext(session, services.settings.media_directory, Random(7))
         create_members(context)
+        create_posts(context)

@@ -1,4 +1,5 @@
 from dataclasses import dataclass, field
+from datetime import datetime, timedelta
 from io import BytesIO
 from pathlib import Path
 from random import Random
@@ -6,6 +7,7 @@ from random import Random
 from PIL.Image import Image
 from sqlalchemy.orm import Session
 
+from aangan.core.dates import INDIA_TIME_ZONE
 from aangan.media.images import encode_photo_sizes
 from aangan.media.models import Photo
 from aangan.media.service import format_photo_url
@@ -31,3 +33,9 @@ class DemoContext:
         self.session.add(Photo(id=photo_id, owner_id=owner_id))
         self.session.flush()
         return format_photo_url(photo_id)
+
+
+def get_future_time(day_offset: int, hour: int) -> datetime:
+    """Return `hour` o'clock in India, `day_offset` days from today."""
+    day = datetime.now(INDIA_TIME_ZONE) + timedelta(days=day_offset)
+    return day.replace(hour=hour, minute=0, second=0, microsecond=0)

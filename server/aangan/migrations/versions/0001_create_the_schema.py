@@ -55,6 +55,9 @@ def upgrade() -> None:
                 "admin_granted_by_operator",
                 "gotras_merged",
                 "gotra_split",
+                "post_created",
+                "post_updated",
+                "post_deleted",
                 name="auditaction",
                 native_enum=False,
                 length=40,
@@ -125,7 +128,7 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Integer(), nullable=True),
         sa.Column(
             "purpose",
-            sa.Enum("profile", name="photopurpose", native_enum=False, length=40),
+            sa.Enum("profile", "post", name="photopurpose", native_enum=False, length=40),
             nullable=True,
         ),
         sa.Column("created_at", sa.DateTime(), nullable=False),
@@ -179,6 +182,8 @@ def upgrade() -> None:
         sa.Column("shows_gender", sa.Boolean(), nullable=False),
         sa.Column("shows_family", sa.Boolean(), nullable=False),
         sa.Column("allow_chat", sa.Boolean(), nullable=False),
+        sa.Column("allow_push", sa.Boolean(), nullable=False),
+        sa.Column("last_read_notification_id", sa.Integer(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("geohash", sa.String(), nullable=True),
@@ -215,6 +220,16 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             batch_op.f("ix_members_gotra_spelling_id"), ["gotra_spelling_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_members_is_administrator_status"),
+            ["is_administrator", "status"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_members_is_representative_status"),
+            ["is_representative", "status"],
+            unique=False,
         )
         batch_op.create_index(batch_op.f("ix_members_photo_id"), ["photo_id"], unique=False)
         batch_op.create_index(
@@ -269,3 +284,178 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_member_search_terms_document_id"), ["document_id"], unique=False
         )
+
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("recipient_id", sa.Integer(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "membership_approved",
+                "post_published",
+                "application_received",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Integer(), nullable=True),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("subject_id", sa.Integer(), nullable=True),
+        sa.Column("delivery_cursor", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["members.id"],
+            name=op.f("fk_notifications_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"],
+            ["members.id"],
+            name=op.f("fk_notifications_subject_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("notifications", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_notifications_delivery_cursor"), ["delivery_cursor"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_notifications_kind_target_id_recipient_id"),
+            ["kind", "target_id", "recipient_id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_notifications_recipient_id"), ["recipient_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_notifications_subject_id"), ["subject_id"], unique=False
+        )
+
+    op.create_table(
+        "posts",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Integer(), nullable=True),
+        sa.Column("client_id", sa.String(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "meeting",
+                "religious",
+                "cultural",
+                "marriage",
+                "youth",
+                "education",
+                "notice",
+                name="postcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("event_start", sa.DateTime(), nullable=True),
+        sa.Column("event_end", sa.DateTime(), nullable=True),
+        sa.Column("rsvp_closes_at", sa.DateTime(), nullable=True),
+        sa.Column("venue", sa.String(), nullable=True),
+        sa.Column("photo_id", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["members.id"], name=op.f("fk_posts_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_posts_photo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_posts_author_id_client_id")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("posts", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_posts_category"), ["category"], unique=False)
+        batch_op.create_index(batch_op.f("ix_posts_photo_id"), ["photo_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_posts_rsvp_closes_at"), ["rsvp_closes_at"], unique=False
+        )
+
+    op.create_table(
+        "push_registrations",
+        sa.Column("device_id", sa.Integer(), nullable=False),
+        sa.Column("member_id", sa.Integer(), nullable=False),
+        sa.Column("token", sa.String(), nullable=False),
+        sa.Column("platform", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_push_registrations_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_push_registrations_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_push_registrations")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_registrations_token")),
+    )
+    with op.batch_alter_table("push_registrations", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_push_registrations_member_id"), ["member_id"], unique=False
+        )
+
+    op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("notification_id", sa.Integer(), nullable=False),
+        sa.Column("recipient_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("push", "sms", name="channel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_deliveries_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["members.id"],
+            name=op.f("fk_deliveries_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("deliveries", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_deliveries_due_at"), ["due_at"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_deliveries_notification_id"), ["notification_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_deliveries_recipient_id"), ["recipient_id"], unique=False
+        )
+
+    op.create_table(
+        "rsvps",
+        sa.Column("post_id", sa.Integer(), nullable=False),
+        sa.Column("member_id", sa.Integer(), nullable=False),
+        sa.Column("attendee_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_rsvps_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_rsvps_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "member_id", name=op.f("pk_rsvps")),
+        sqlite_with_rowid=False,
+    )
+    with op.batch_alter_table("rsvps", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_rsvps_member_id"), ["member_id"], unique=False)

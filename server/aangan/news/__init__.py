@@ -1,0 +1,1 @@
+"""Community posts, events and RSVPs."""

@@ -1,0 +1,1 @@
+"""The in-app notification list, and delivery by push and SMS."""

@@ -1,0 +1,31 @@
+"""The text and destination of each kind of notification."""
+
+from enum import StrEnum, auto
+from typing import NamedTuple
+
+
+class NotificationKind(StrEnum):
+    MEMBERSHIP_APPROVED = auto()
+    POST_PUBLISHED = auto()
+    APPLICATION_RECEIVED = auto()
+
+
+class Template(NamedTuple):
+    link: str
+    en: str
+    hi: str
+
+
+TEMPLATES = {
+    NotificationKind.MEMBERSHIP_APPROVED: Template(
+        "/directory", "Welcome! Your membership is approved", "स्वागत है! आपकी सदस्यता स्वीकार हो गई है"
+    ),
+    NotificationKind.POST_PUBLISHED: Template("/posts/{target_id}", "New post", "नया समाचार"),
+    NotificationKind.APPLICATION_RECEIVED: Template(
+        "/admin/applicants", "An application is waiting for approval", "नया आवेदन स्वीकृति के लिए आया है"
+    ),
+}
+
+
+def format_link(kind: NotificationKind, target_id: int | None) -> str:
+    return TEMPLATES[kind].link.format(target_id=target_id)
