@@ -28,11 +28,25 @@ module.exports = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: colors.light.accent,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     'expo-router',
     'expo-localization',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: colors.light.accent,
+        defaultChannel: 'default',
+      },
+    ],
+    ['expo-calendar', { calendarPermission: englishPermissions.NSCalendarsUsageDescription }],
     // Google's map view crashes without a key. With an invalid one, it shows pins and no tiles.
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.AANGAN_MAPS_API_KEY ?? 'unset' }],
     ['expo-secure-store', { faceIDPermission: false }],

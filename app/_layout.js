@@ -5,6 +5,7 @@ import { CrashScreen } from '../src/components/navigation/CrashScreen';
 import { useStackOptions } from '../src/components/navigation/useStackOptions';
 import { useAccountStage } from '../src/features/account/useAccountStage';
 import { useLanguageSync } from '../src/features/account/useLanguageSync';
+import { useTokenRevocation } from '../src/features/auth/tokenRevocation';
 
 export const ErrorBoundary = CrashScreen;
 
@@ -15,6 +16,7 @@ function RootNavigator() {
   // Member routes stay in the stack while the profile loads, so that an opened link is kept.
   const mayBeMember = stage === 'member' || stage === 'loading';
   useLanguageSync();
+  useTokenRevocation();
   return (
     <Stack screenOptions={stackOptions}>
       <Stack.Screen name="index" />

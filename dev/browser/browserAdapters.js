@@ -2,9 +2,22 @@ import { deviceLocation } from '../../src/adapters/location';
 import { devicePhotos } from '../../src/adapters/photos';
 import { browserFiles } from './browserFiles';
 import { SchematicMap } from './SchematicMap';
+import { TextDateTimePicker } from './TextDateTimePicker';
 
 export const browserAdapters = {
   MapView: SchematicMap,
+  DateTimePicker: TextDateTimePicker,
+  calendar: {
+    requestPermission: async () => true,
+    openEventEditor: async (event) => console.info('Calendar event:', event),
+  },
+  push: {
+    getPermission: async () => 'granted',
+    requestPermission: async () => 'granted',
+    getToken: async () => ({ platform: 'android', token: 'browser-preview' }),
+    subscribe: () => () => {},
+    dismissAll: async () => {},
+  },
   files: browserFiles,
   secureStorage: {
     getItem: async (key) => localStorage.getItem(key),

@@ -18,6 +18,12 @@ export function getQueryKey(path, { pathParams = {}, query = {} } = {}) {
   return [path, pathParams, query];
 }
 
+/** Stores a write's response. A read that started earlier is cancelled, or it would overwrite it. */
+export async function replaceQueryData(queryClient, queryKey, data) {
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, data);
+}
+
 /** Marks as stale every query whose path starts with one of `pathPrefixes`. */
 export function invalidatePaths(queryClient, pathPrefixes) {
   return queryClient.invalidateQueries({

@@ -10,7 +10,7 @@ const CREDENTIALS_KEY = 'credentials';
  * Owns the signed-in account: its token, API client, storage and query cache. The snapshot is null
  * until `restoreSession` resolves.
  */
-export function createSessionStore({ apiUrl, files, secureStorage }, queryClient) {
+export function createSessionStore({ apiUrl, files, push, secureStorage }, queryClient) {
   const store = createStore(null);
   let stopPersistence;
 
@@ -23,7 +23,7 @@ export function createSessionStore({ apiUrl, files, secureStorage }, queryClient
       // A late response to an earlier session must not end the current one.
       onSessionEnd: (reason) => store.getState().api === api && endSession(reason),
     });
-    store.setState({ api, accountId, storage, signOutReason });
+    store.setState({ api, token, accountId, storage, signOutReason });
   }
 
   async function openSession({ token, accountId }) {
@@ -59,6 +59,7 @@ export function createSessionStore({ apiUrl, files, secureStorage }, queryClient
       secureStorage.removeItem(CREDENTIALS_KEY),
       eraseAccountStorage(),
       files.eraseAccountFiles(),
+      push.dismissAll(),
     ]);
   }
 

@@ -1,5 +1,6 @@
 const DEVANAGARI_PATTERN = /[\u0900-\u097F]/;
 const DEVANAGARI_ZERO = 0x0966;
+const TITLE_OR_INITIAL_PATTERN = /^(.|.*[.॰]|shri|smt|dr|mr|mrs|ms|श्री|श्रीमती|सुश्री|डॉ)$/i;
 // Consonants joined by viramas, then their marks. Hermes has no Intl.Segmenter.
 const FIRST_GRAPHEME_PATTERN = /(?:\p{L}\u093C?\u094D)*\p{L}\p{M}*/u;
 
@@ -27,4 +28,9 @@ export function getInitials(name) {
 /** Joins the values that are present with a middle dot. */
 export function joinDetails(...values) {
   return values.filter(Boolean).join(' · ');
+}
+
+/** Returns the first word that is not a title or an initial. */
+export function getGivenName(name) {
+  return name.split(/\s+/).find((word) => !TITLE_OR_INITIAL_PATTERN.test(word)) ?? name;
 }

@@ -3,9 +3,13 @@ import './network';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { View } from 'react-native';
 
 import { AdaptersContext } from '../../src/adapters/AdaptersContext';
 import { createFakeAdapters } from './fakeAdapters';
+
+// Paper's menu opens only once it has a size.
+View.prototype.measureInWindow.mockImplementation((callback) => callback(0, 0, 100, 100));
 
 beforeEach(() => AsyncStorage.clear());
 

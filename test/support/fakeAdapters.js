@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { uploadFileWithFetch } from '../../dev/browser/browserFiles';
 import { SchematicMap } from '../../dev/browser/SchematicMap';
+import { TextDateTimePicker } from '../../dev/browser/TextDateTimePicker';
 
 export function createDataUri(content) {
   return `data:application/octet-stream;base64,${Buffer.from(content).toString('base64')}`;
@@ -18,6 +19,18 @@ export function createFakeAdapters(apiUrl) {
   return {
     apiUrl,
     MapView: SchematicMap,
+    DateTimePicker: TextDateTimePicker,
+    calendar: {
+      requestPermission: jest.fn(async () => true),
+      openEventEditor: jest.fn(async () => {}),
+    },
+    push: {
+      getPermission: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
+      getToken: jest.fn(async () => ({ platform: 'android', token: 'test-token' })),
+      subscribe: jest.fn(() => () => {}),
+      dismissAll: jest.fn(),
+    },
     crashReporter: { reportError: jest.fn() },
     files: { uploadFile: jest.fn(uploadFileWithFetch), eraseAccountFiles: jest.fn() },
     location: {

@@ -97,6 +97,15 @@ class TestServer {
     return caller;
   }
 
+  publishPost(fields) {
+    return this.administrator.sendRequest('POST', '/posts', {
+      title: 'Kite festival',
+      body: 'On the terrace.',
+      category: 'cultural',
+      ...fields,
+    });
+  }
+
   updateMember(member, body) {
     return this.administrator.sendRequest('PATCH', `/admin/members/${member.id}`, body);
   }

@@ -14,6 +14,7 @@ import { useSignOut } from '../../../src/features/auth/useSignOut';
 import { useHasRole, useOwnProfile } from '../../../src/features/members/api';
 import { MemberRow } from '../../../src/features/members/components/MemberRow';
 import { AdminPanelCard } from '../../../src/features/moderation/components/AdminPanelCard';
+import { PushSwitchRow } from '../../../src/features/notifications/components/PushSwitchRow';
 
 export default function MoreScreen() {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export default function MoreScreen() {
       <Section title={t('account.settings')}>
         <RowGroup>
           <LanguageRow />
+          <PushSwitchRow />
           <ListRow
             icon={LockIcon}
             title={t('privacy.title')}

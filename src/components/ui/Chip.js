@@ -73,3 +73,8 @@ export function ChoiceChips({ options, value, onChange }) {
 export function translateOptions(values, keyPrefix) {
   return values.map((value) => ({ value, label: i18n.t(`${keyPrefix}.${value}`) }));
 }
+
+/** Adds a first option, "All", whose value is undefined. */
+export function translateFilterOptions(values, keyPrefix) {
+  return [{ label: i18n.t('common.all') }, ...translateOptions(values, keyPrefix)];
+}

@@ -31,7 +31,14 @@ function Backdrop(backdropProps) {
  * A bottom sheet that is open while mounted. A sheet with a text input sets `isFullHeight` and has
  * the input first, where the keyboard cannot cover it.
  */
-export function ModalSheet({ title, action, isFullHeight = false, onClose, children }) {
+export function ModalSheet({
+  title,
+  action,
+  isFullHeight = false,
+  isContentDraggable = true,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -56,6 +63,7 @@ export function ModalSheet({ title, action, isFullHeight = false, onClose, child
       // The library also reports the dismissal that follows unmounting.
       onDismiss={() => isMountedRef.current && onClose()}
       stackBehavior="push"
+      enableContentPanningGesture={isContentDraggable}
       // By default, iOS merges the whole sheet into one accessibility element.
       accessible={false}
       topInset={insets.top + TOP_MARGIN}

@@ -26,13 +26,22 @@ export function Notice({ icon = InfoIcon, tone = 'accentMuted', message, action 
   );
 }
 
-export function Hint({ icon, children }) {
+export function IconLine({ icon, children }) {
   return (
-    <View className="flex-row items-center gap-1.5 px-1">
+    <View className="flex-row items-center gap-1.5">
       {icon && <Icon icon={icon} color="textSecondary" size={16} />}
       <AppText variant="secondary" className="flex-1">
         {children}
       </AppText>
+    </View>
+  );
+}
+
+/** Secondary text between cards. */
+export function Hint(lineProps) {
+  return (
+    <View className="px-1">
+      <IconLine {...lineProps} />
     </View>
   );
 }

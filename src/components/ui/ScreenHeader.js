@@ -74,3 +74,15 @@ export function Headline({ overline, title, subtitle }) {
     </View>
   );
 }
+
+/** The title of a detail screen, inside its scrolling content. */
+export function ContentTitle({ overline, title }) {
+  return (
+    <View className="px-1">
+      <AppText variant="overline">{overline}</AppText>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+    </View>
+  );
+}

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAdapters } from '../../adapters/AdaptersContext';
 import { useSession } from '../../api/SessionProvider';
 import { useConfirmation } from '../../components/ui/ConfirmationProvider';
+import { queueTokenRevocation } from './tokenRevocation';
 
 export function useSignOut() {
   const { t } = useTranslation();
-  const { api, endSession } = useSession();
+  const { token, endSession } = useSession();
+  const adapters = useAdapters();
   const requestConfirmation = useConfirmation();
 
   return async function confirmSignOut() {
@@ -16,8 +19,7 @@ export function useSignOut() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    // Signing out must work offline. A token that was not revoked is erased here and times out.
-    api.post('/auth/sign-out').catch(() => {});
+    await queueTokenRevocation(adapters, token);
     await endSession();
   };
 }

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import {
   getQueryKey,
+  replaceQueryData,
   useApiMutation,
   useApiQuery,
   useDetailQuery,
@@ -42,10 +43,7 @@ function useProfileMutation(sendRequest, options) {
   return useApiMutation(sendRequest, {
     // Writes in one scope run in order, so the last response is the current profile.
     scope: { id: 'profile' },
-    async onSuccess(profile) {
-      await queryClient.cancelQueries({ queryKey: getQueryKey('/me') });
-      queryClient.setQueryData(getQueryKey('/me'), profile);
-    },
+    onSuccess: (profile) => replaceQueryData(queryClient, getQueryKey('/me'), profile),
     invalidatedPaths: ['/members', '/gotras'],
     ...options,
   });

@@ -9,6 +9,7 @@ import members from './members.json';
 import moderation from './moderation.json';
 import nearby from './nearby.json';
 import news from './news.json';
+import notifications from './notifications.json';
 import photos from './photos.json';
 
 export const ENGLISH_RESOURCES = [
@@ -23,5 +24,6 @@ export const ENGLISH_RESOURCES = [
   moderation,
   nearby,
   news,
+  notifications,
   photos,
 ];

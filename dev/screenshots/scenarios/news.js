@@ -1,0 +1,33 @@
+const {
+  createDetailStates,
+  createListStates,
+  createScenarios,
+  pressInOrder,
+  scrollToEnd,
+} = require('../scenarioBuilders');
+
+const login = 'administrator';
+
+module.exports = [
+  ...createScenarios(
+    { name: 'news', login, path: '/news' },
+    { ...createListStates('/posts'), end: scrollToEnd },
+  ),
+  ...createScenarios(
+    { name: 'post', login, path: '/posts/7' },
+    {
+      ...createDetailStates('/posts/7'),
+      end: scrollToEnd,
+      menu: pressInOrder('common.moreActions'),
+      photo: (driver) => driver.pressControl('photos.numbered', { position: 1, total: 1 }),
+      answered: { path: '/posts/3', interact: pressInOrder('news.answers.attending') },
+      edit: { path: '/posts/7/edit' },
+      new: { path: '/posts/new' },
+      attendees: { path: '/posts/7/attendees' },
+    },
+  ),
+  ...createScenarios(
+    { name: 'notifications', login: 'member', path: '/notifications' },
+    createListStates('/notifications'),
+  ),
+];
