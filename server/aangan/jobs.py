@@ -9,6 +9,7 @@ from aangan.auth.devices import delete_idle_devices
 from aangan.core.services import Services
 from aangan.notifications.delivery import deliver_notifications
 from aangan.notifications.models import Channel
+from aangan.reports.retention import delete_expired_reports
 
 
 def delete_expired_data(services: Services) -> None:
@@ -16,6 +17,7 @@ def delete_expired_data(services: Services) -> None:
     with services.database.begin_write() as session:
         delete_expired_codes(session)
         delete_idle_devices(session)
+        delete_expired_reports(session)
 
 
 def create_scheduler(services: Services) -> BackgroundScheduler:

@@ -4,16 +4,23 @@ from fastapi import Depends, FastAPI
 from starlette.types import Lifespan
 
 from aangan import __version__
+from aangan.account.deletion_router import router as deletion_router
 from aangan.account.profile_router import router as profile_router
 from aangan.account.sign_in_router import router as sign_in_router
 from aangan.association.router import router as association_router
+from aangan.chat.router import router as chat_router
+from aangan.chat.socket_router import router as socket_router
 from aangan.core.error_handlers import register_error_handlers
 from aangan.core.errors import ErrorResponse
 from aangan.gazetteer.router import router as gazetteer_router
 from aangan.members.access import require_account
 from aangan.members.router import router as member_router
+from aangan.moderation.audit_router import router as audit_router
+from aangan.moderation.block_router import router as block_router
 from aangan.moderation.gotra_router import router as admin_gotra_router
 from aangan.moderation.member_router import router as admin_member_router
+from aangan.moderation.report_router import router as report_router
+from aangan.moderation.summary_router import router as admin_summary_router
 from aangan.nearby.router import router as nearby_router
 from aangan.news.router import router as news_router
 from aangan.notifications.router import router as notification_router
@@ -21,6 +28,13 @@ from aangan.photos.router import router as photo_router
 
 ROUTERS = (
     association_router,
+    deletion_router,
+    admin_summary_router,
+    block_router,
+    audit_router,
+    report_router,
+    socket_router,
+    chat_router,
     notification_router,
     news_router,
     nearby_router,

@@ -5,12 +5,12 @@ from pathlib import Path
 
 import typer
 from pydantic import SecretStr
-from starlette.middleware.cors import CORSMiddleware
 
 from aangan.app import create_app
 from aangan.core.http_server import run_server
 from aangan.core.settings import Settings
 from aangan.migrations import migrate_database
+from dev.browser_bridge import add_browser_bridge
 from dev.demo import load_demo_data
 from dev.demo.logins import format_test_logins
 from dev.senders import ConsoleSmsSender, RecordingPushSender
@@ -40,11 +40,7 @@ def serve_demo(
     app = create_app(settings, ConsoleSmsSender(), RecordingPushSender())
     load_demo_data(app.state.services)
     print(format_test_logins(), flush=True)
-    # The browser preview has another origin.
-    preview_app = CORSMiddleware(
-        app, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], expose_headers=["*"]
-    )
-    run_server(preview_app, host, port)
+    run_server(add_browser_bridge(app), host, port)
 
 
 typer.run(serve_demo)

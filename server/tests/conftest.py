@@ -14,6 +14,7 @@ from dev.senders import RecordingPushSender
 from tests.support.community import Community
 from tests.support.gateway import RecordingGateway
 from tests.support.senders import RecordingSmsSender
+from tests.support.sockets import start_conversation
 
 
 @pytest.fixture(scope="session")
@@ -80,3 +81,13 @@ def clock():
 def gateway():
     with closing(RecordingGateway()) as gateway:
         yield gateway
+
+
+@pytest.fixture
+def partner(community):
+    return community.create_member()
+
+
+@pytest.fixture
+def conversation_id(viewer, partner):
+    return start_conversation(viewer, partner)

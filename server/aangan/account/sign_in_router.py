@@ -38,3 +38,4 @@ def verify_code(body: CodeVerification, services: AppServices) -> SignInResult:
 def sign_out_device(viewer: SignedInAccount, services: AppServices) -> None:
     with services.database.begin_write() as session:
         devices.delete_device(session, viewer.device_id)
+    services.sockets.close_connections(viewer.id, viewer.device_id)

@@ -8,7 +8,7 @@ import secrets
 from datetime import timedelta
 
 import bcrypt
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from aangan.auth.errors import CodeAttemptsExhaustedError, CodeExpiredError, CodeIncorrectError
@@ -16,8 +16,7 @@ from aangan.auth.models import OneTimeCode
 from aangan.core.cpu_limit import CPU_BOUND_SEMAPHORE
 from aangan.core.database import Database
 from aangan.core.dates import get_current_time
-from aangan.core.errors import RateLimitedError
-from aangan.core.rate_limits import RateLimit
+from aangan.core.rate_limits import RateLimit, check_row_limit
 from aangan.core.schemas import Language
 from aangan.core.services import Services
 from aangan.core.settings import Settings
@@ -39,25 +38,11 @@ ADDRESS_LIMIT = RateLimit("codes per IP address per hour", 300, timedelta(hours=
 logger = logging.getLogger(__name__)
 
 
-def check_code_limit(session: Session, limit: RateLimit, *conditions: ColumnElement[bool]) -> None:
-    window_start = get_current_time() - limit.interval
-    oldest_counted_time = session.scalar(
-        select(OneTimeCode.created_at)
-        .where(OneTimeCode.created_at > window_start, *conditions)
-        .order_by(OneTimeCode.created_at.desc())
-        .offset(limit.max_count - 1)
-        .limit(1)
-    )
-    if oldest_counted_time:
-        raise RateLimitedError(limit.name, (oldest_counted_time - window_start).total_seconds())
-
-
 def check_send_limits(session: Session, settings: Settings, phone: str) -> None:
-    check_code_limit(
-        session, RateLimit("codes per day", settings.sms_daily_limit, timedelta(days=1))
-    )
+    daily_limit = RateLimit("codes per day", settings.sms_daily_limit, timedelta(days=1))
+    check_row_limit(session, daily_limit, OneTimeCode.created_at)
     for limit in PHONE_LIMITS:
-        check_code_limit(session, limit, OneTimeCode.phone == phone)
+        check_row_limit(session, limit, OneTimeCode.created_at, OneTimeCode.phone == phone)
 
 
 def send_code(services: Services, phone: str, language: Language, client_address: str) -> None:
@@ -124,3 +109,8 @@ def consume_code(database: Database, phone: str, code: str) -> None:
 def delete_expired_codes(session: Session) -> None:
     cutoff_time = get_current_time() - CODE_ROW_RETENTION
     session.execute(delete(OneTimeCode).where(OneTimeCode.created_at < cutoff_time))
+
+
+def anonymize_codes(session: Session, phone: str) -> None:
+    """Erase `phone` from its code rows, which still count towards the daily SMS total."""
+    session.execute(update(OneTimeCode).where(OneTimeCode.phone == phone).values(phone=""))

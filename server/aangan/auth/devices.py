@@ -64,3 +64,13 @@ def delete_device(session: Session, device_id: int) -> None:
 def delete_idle_devices(session: Session) -> None:
     cutoff_time = get_current_time() - DEVICE_IDLE_TIMEOUT
     session.execute(delete(Device).where(Device.last_used_at < cutoff_time))
+
+
+def delete_account_devices(
+    session: Session, account_id: int, kept_device_id: int | None = None
+) -> None:
+    session.execute(
+        delete(Device).where(
+            Device.account_id == account_id, Device.id.is_distinct_from(kept_device_id)
+        )
+    )

@@ -1,8 +1,15 @@
 """Conversion of exceptions to `ErrorResponse` bodies."""
 
+import errno
+import logging
+import sqlite3
+from collections.abc import Sequence
+from typing import Any
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from aangan.core.errors import (
@@ -11,9 +18,12 @@ from aangan.core.errors import (
     InternalError,
     InvalidFieldsError,
     NotFoundError,
+    StorageFullError,
 )
 
 MAX_REPORTED_FIELD_COUNT = 50
+
+logger = logging.getLogger(__name__)
 
 
 def create_error_response(error: ApiError, status_code: int | None = None) -> JSONResponse:
@@ -25,16 +35,32 @@ def create_error_response(error: ApiError, status_code: int | None = None) -> JS
     )
 
 
-def convert_validation_error(error: RequestValidationError) -> InvalidFieldsError:
+def convert_validation_errors(details: Sequence[Any]) -> InvalidFieldsError:
     field_errors = {}
     messages = []
-    for detail in error.errors()[:MAX_REPORTED_FIELD_COUNT]:
-        source, *path = detail["loc"]
-        has_field_path = path and detail["type"] != "json_invalid"
-        field_name = ".".join(map(str, path)) if has_field_path else source
+    for detail in details[:MAX_REPORTED_FIELD_COUNT]:
+        # The first item is the source, such as "query". For invalid JSON, the rest is an offset.
+        path = () if detail["type"] == "json_invalid" else detail["loc"][1:]
+        field_name = ".".join(map(str, path)) or "body"
         field_errors[field_name] = detail["type"]
         messages.append(f"{field_name}: {detail['msg']}")
     return InvalidFieldsError(field_errors, "; ".join(messages))
+
+
+def is_disk_full_error(error: BaseException | None) -> bool:
+    if isinstance(error, OperationalError):
+        return getattr(error.orig, "sqlite_errorcode", None) == sqlite3.SQLITE_FULL
+    return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT)
+
+
+def convert_exception(error: Exception) -> ApiError:
+    """Return an `ApiError` unchanged. Log any other exception and hide its text."""
+    if isinstance(error, ApiError):
+        return error
+    logger.error("unhandled exception", exc_info=error)
+    if is_disk_full_error(error):
+        return StorageFullError("the disk of AANGAN_DATA_DIRECTORY is full")
+    return InternalError(f"unhandled {type(error).__name__}")
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -46,7 +72,7 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        return create_error_response(convert_validation_error(error))
+        return create_error_response(convert_validation_errors(error.errors()))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
@@ -55,4 +81,4 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, error: Exception) -> JSONResponse:
-        return create_error_response(InternalError(f"unhandled {type(error).__name__}"))
+        return create_error_response(convert_exception(error))

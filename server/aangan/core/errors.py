@@ -62,3 +62,8 @@ class RateLimitedError(ApiError):
 class InternalError(ApiError):
     status_code = 500
     code = "internal_error"
+
+
+class StorageFullError(ApiError):
+    status_code = 507
+    code = "storage_full"

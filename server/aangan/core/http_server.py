@@ -12,4 +12,13 @@ def run_server(app: ASGIApp, host: str, port: int) -> None:
     # APScheduler warns whenever a delivery run outlasts its interval, which is expected.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
     # The access log would hold search text and coordinates.
-    uvicorn.run(app, host=host, port=port, access_log=False, server_header=False)
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        access_log=False,
+        server_header=False,
+        ws_max_size=65536,
+        # Compression state would more than double the memory of each socket.
+        ws_per_message_deflate=False,
+    )

@@ -1,14 +1,17 @@
-"""In-memory rate limits per key. A limit that must survive a restart counts database rows."""
+"""Sliding-window rate limits."""
 
 import threading
 import time
 from collections.abc import Hashable
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import cast
 
 from pyrate_limiter import InMemoryBucket, Rate, RateItem
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
+from aangan.core.dates import get_current_time
 from aangan.core.errors import RateLimitedError
 
 
@@ -19,11 +22,32 @@ class RateLimit:
     interval: timedelta
 
 
+def check_row_limit(
+    session: Session,
+    limit: RateLimit,
+    time_column: InstrumentedAttribute[datetime],
+    *conditions: ColumnElement[bool],
+) -> None:
+    """Apply a limit that survives a restart, by counting the rows that the operation inserts."""
+    window_start = get_current_time() - limit.interval
+    oldest_counted_time = session.scalar(
+        select(time_column)
+        .where(time_column > window_start, *conditions)
+        .order_by(time_column.desc())
+        .offset(limit.max_count - 1)
+        .limit(1)
+    )
+    if oldest_counted_time:
+        raise RateLimitedError(limit.name, (oldest_counted_time - window_start).total_seconds())
+
+
 def get_timestamp_ms() -> int:
     return int(time.time() * 1000)
 
 
 class RateLimiter:
+    """Applies limits in memory, with one bucket per limit and key."""
+
     def __init__(self) -> None:
         self._buckets: dict[tuple[RateLimit, Hashable], InMemoryBucket] = {}
         self._lock = threading.Lock()

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from aangan.core.errors import NotFoundError
 from aangan.core.models import Base
+from aangan.core.pagination import AnyRow, AnySelect
 
 ModelType = TypeVar("ModelType", bound=Base)
 
@@ -25,8 +26,17 @@ def count_records(
     return session.execute(select(func.count()).select_from(model).where(*conditions)).scalar_one()
 
 
-def has_record(session: Session, *conditions: ColumnExpressionArgument[bool]) -> bool:
-    return session.execute(select(exists().where(*conditions))).scalar_one()
+def has_record(
+    session: Session, *conditions: ColumnExpressionArgument[bool], **parameters: Any
+) -> bool:
+    return session.execute(select(exists().where(*conditions)), parameters).scalar_one()
+
+
+def fetch_row(session: Session, statement: AnySelect, **ids: int) -> AnyRow:
+    row = session.execute(statement, ids).first()
+    if row is None:
+        raise NotFoundError(f"no visible record for {ids}")
+    return row
 
 
 def set_attributes(record: Base, values: Mapping[str, Any]) -> None:

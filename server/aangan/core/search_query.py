@@ -2,12 +2,12 @@
 
 import json
 from collections.abc import Mapping, Sequence
-from typing import Any, NamedTuple
+from typing import Any, NamedTuple, TypeVar
 
 from sqlalchemy import Select, Table, bindparam, exists, func, select
 from sqlalchemy.orm import Session
 
-from aangan.core.json_arrays import expand_json_array
+from aangan.core.json_arrays import expand_json_array, is_in_json_array
 from aangan.core.pagination import (
     AnyColumn,
     AnyRow,
@@ -18,6 +18,7 @@ from aangan.core.pagination import (
     RowPage,
     SearchRequest,
 )
+from aangan.core.phone_numbers import parse_mobile_phone
 from aangan.core.search_index import SearchIndex
 from aangan.text_matching.terms import (
     MAX_QUERY_WORD_COUNT,
@@ -63,14 +64,12 @@ def build_frequency_statement(terms: Table) -> Select[str, int]:
 def build_scan_filters(terms: Table) -> Filters:
     filters = {
         "driving_term": terms.c.term == bindparam("driving_term"),
-        "excluded_ids": terms.c.document_id.not_in(
-            select(expand_json_array("excluded_ids").c.value)
-        ),
+        "excluded_ids": ~is_in_json_array(terms.c.document_id, "excluded_ids"),
     }
     for index in range(MAX_QUERY_WORD_COUNT - 1):
         other_terms = terms.alias()
         filters[f"group_{index}"] = exists().where(
-            other_terms.c.term.in_(select(expand_json_array(f"group_{index}").c.value)),
+            is_in_json_array(other_terms.c.term, f"group_{index}"),
             other_terms.c.sort_key == terms.c.sort_key,
             other_terms.c.document_id == terms.c.document_id,
         )
@@ -175,3 +174,14 @@ class SearchQuery:
         for level in levels:
             scans_by_level.append(plan_scans(level, frequencies).difference(*scans_by_level))
         return scans_by_level
+
+
+RequestType = TypeVar("RequestType", bound=SearchRequest)
+
+
+def separate_phone(request: RequestType) -> tuple[RequestType, str | None]:
+    """If the search text is a mobile number, return it apart from a request without text."""
+    try:
+        return request.model_copy(update={"q": ""}), parse_mobile_phone(request.q)
+    except ValueError:
+        return request, None

@@ -11,6 +11,7 @@ from aangan.core.push import PushSender
 from aangan.core.rate_limits import RateLimiter
 from aangan.core.settings import Settings
 from aangan.core.sms import SmsSender
+from aangan.core.sockets import SocketRegistry
 
 
 @dataclass(frozen=True)
@@ -20,6 +21,7 @@ class Services:
     sms_sender: SmsSender
     push_sender: PushSender | None
     rate_limiter: RateLimiter = field(default_factory=RateLimiter)
+    sockets: SocketRegistry = field(default_factory=SocketRegistry)
 
 
 # Declared async because each sync dependency costs a thread pool round trip.

@@ -17,11 +17,12 @@ JPEG_QUALITY = 80
 
 class PhotoSize(StrEnum):
     FULL = auto()
+    PREVIEW = auto()
     THUMBNAIL = auto()
 
 
 # In descending order: each size is scaled from the previous one.
-MAX_EDGE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.THUMBNAIL: 240}
+MAX_EDGE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.PREVIEW: 720, PhotoSize.THUMBNAIL: 240}
 
 
 class PhotoTooLargeError(ApiError):

@@ -29,3 +29,8 @@ class StatusConflictError(ApiError):
 class LastAdministratorError(ApiError):
     status_code = 409
     code = "last_administrator"
+
+
+class PhoneInUseError(ApiError):
+    status_code = 409
+    code = "phone_in_use"

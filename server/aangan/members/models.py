@@ -32,6 +32,7 @@ class Member(PlaceColumns, GotraColumns, Base):
     __tablename__ = "members"
     __table_args__ = (
         create_gotra_constraint(),
+        Index(None, "sort_name"),
         Index(None, "status", "sort_name"),
         Index(None, "status", "submitted_at"),
         Index(None, "is_administrator", "status"),

@@ -2,12 +2,12 @@
 
 from typing import Any
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from aangan.auth.models import Account
-from aangan.core.errors import NotFoundError
-from aangan.core.pagination import AnyRow
+from aangan.core.pagination import AnyColumn, AnyRow
+from aangan.core.records import fetch_row
 from aangan.gazetteer.service import get_place_fields
 from aangan.gotras.models import Gotra
 from aangan.gotras.service import GOTRA_NAME_COLUMNS, get_gotra_fields
@@ -45,10 +45,7 @@ def build_profile(row: AnyRow) -> Profile:
 
 
 def get_profile(session: Session, member_id: int) -> Profile:
-    row = session.execute(PROFILE_DETAIL_STATEMENT, {"member_id": member_id}).first()
-    if row is None:
-        raise NotFoundError(f"member {member_id} not found")
-    return build_profile(row)
+    return build_profile(fetch_row(session, PROFILE_DETAIL_STATEMENT, member_id=member_id))
 
 
 def get_own_profile(session: Session, account_id: int) -> OwnProfile:
@@ -64,3 +61,8 @@ def get_own_profile(session: Session, account_id: int) -> OwnProfile:
         privacy=Privacy(**visibilities),
         share_location=row.geohash is not None,
     )
+
+
+def select_member_name(member_id: AnyColumn) -> Select[str]:
+    """Return a correlated subquery, which is null once that member is deleted."""
+    return select(Member.name).where(Member.id == member_id)

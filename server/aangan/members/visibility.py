@@ -1,13 +1,17 @@
 """Which members a viewer may see, and which of their fields."""
 
+import json
+from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import and_, bindparam, exists, select, union_all
+from sqlalchemy import and_, bindparam, select, union_all
 from sqlalchemy.orm import Session
 
 from aangan.auth.models import Account
 from aangan.core.errors import NotFoundError
+from aangan.core.json_arrays import is_in_json_array
 from aangan.core.pagination import AnyRow
+from aangan.core.records import fetch_row, has_record
 from aangan.gazetteer.service import get_place_fields
 from aangan.gotras.models import Gotra
 from aangan.gotras.service import GOTRA_NAME_COLUMNS, get_gotra_fields
@@ -55,6 +59,7 @@ PUBLIC_MEMBER_STATEMENT = (
     .outerjoin(Gotra, Gotra.id == Member.gotra_id)
 )
 VISIBLE_MEMBER_STATEMENT = PUBLIC_MEMBER_STATEMENT.where(IS_VISIBLE_MEMBER)
+MEMBER_BATCH_STATEMENT = VISIBLE_MEMBER_STATEMENT.where(is_in_json_array(Member.id, "member_ids"))
 MEMBER_DETAIL_STATEMENT = VISIBLE_MEMBER_STATEMENT.where(Member.id == bindparam("member_id"))
 
 
@@ -78,15 +83,30 @@ def build_public_member(row: AnyRow) -> PublicMember:
 
 
 def get_visible_member(session: Session, viewer_id: int, member_id: int) -> PublicMember:
-    parameters = {"viewer_id": viewer_id, "member_id": member_id}
-    row = session.execute(MEMBER_DETAIL_STATEMENT, parameters).first()
-    if row is None:
-        raise NotFoundError(f"member {member_id} not found")
-    return build_public_member(row)
+    return build_public_member(
+        fetch_row(session, MEMBER_DETAIL_STATEMENT, viewer_id=viewer_id, member_id=member_id)
+    )
+
+
+def get_visible_members(
+    session: Session, viewer_id: int, member_ids: Sequence[int | None]
+) -> dict[int | None, PublicMember]:
+    """Return members by id. Ids that are None or invisible to the viewer have no entry."""
+    rows = session.execute(
+        MEMBER_BATCH_STATEMENT, {"viewer_id": viewer_id, "member_ids": json.dumps(member_ids)}
+    )
+    return {row.id: build_public_member(row) for row in rows}
 
 
 def can_view_photo(session: Session, viewer: Viewer, photo_id: str) -> bool:
     # Only the admin panel gives an administrator the URL of a hidden or unapproved photo.
     conditions = () if viewer.is_administrator else (IS_VISIBLE_MEMBER, Member.shows_photo)
-    statement = select(exists().where(Member.photo_id == photo_id, *conditions))
-    return bool(session.scalar(statement, {"viewer_id": viewer.id}))
+    return has_record(session, Member.photo_id == photo_id, *conditions, viewer_id=viewer.id)
+
+
+def get_approved_member(session: Session, member_id: int) -> Member:
+    """Return an active or suspended member, whatever the blocks. Applicants are not disclosed."""
+    member = session.get(Member, member_id)
+    if member is None or member.status in (MemberStatus.PENDING, MemberStatus.REJECTED):
+        raise NotFoundError(f"member {member_id} not found")
+    return member

@@ -1,32 +1,22 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-from aangan.core.pagination import KeysetQuery, Page, PageParameters
-from aangan.core.records import count_records, get_record
+from fastapi import APIRouter, Query
+
+from aangan.core.pagination import Page, PageParameters
+from aangan.core.records import get_record
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.members.access import Administrator
-from aangan.members.models import Member, MemberStatus
-from aangan.members.profiles import PROFILE_STATEMENT, build_profile, get_profile
+from aangan.members.models import Member
+from aangan.members.profiles import build_profile, get_profile
 from aangan.members.schemas import Profile
-from aangan.members.visibility import IS_ACTIVE_MEMBER
 from aangan.moderation import membership
-from aangan.moderation.schemas import AdminMemberUpdate, AdminSummary
+from aangan.moderation.member_search import APPLICANT_QUERY, search_profiles
+from aangan.moderation.schemas import AdminMemberRequest, AdminMemberUpdate
 
-IS_APPLICANT = Member.status == MemberStatus.PENDING
-APPLICANT_QUERY = KeysetQuery(
-    PROFILE_STATEMENT.where(IS_APPLICANT), [Member.submitted_at, Member.id]
-)
+ACCESS_FIELD_NAMES = {"status", "phone", "roles"}
 
 router = APIRouter(prefix="/admin", tags=["moderation"])
-
-
-@router.get("/summary")
-def get_admin_summary(_viewer: Administrator, services: AppServices) -> AdminSummary:
-    with services.database.begin_read() as session:
-        return AdminSummary(
-            member_count=count_records(session, Member, IS_ACTIVE_MEMBER),
-            applicant_count=count_records(session, Member, IS_APPLICANT),
-        )
 
 
 @router.get("/applicants")
@@ -35,6 +25,15 @@ def list_applicants(
 ) -> Page[Profile]:
     with services.database.begin_read() as session:
         return APPLICANT_QUERY.fetch_page(session, page).map_rows(build_profile)
+
+
+@router.get("/members")
+def search_member_profiles(
+    request: Annotated[AdminMemberRequest, Query()], _viewer: Administrator, services: AppServices
+) -> Page[Profile]:
+    """`q` is a name or a mobile number."""
+    with services.database.begin_read() as session:
+        return search_profiles(session, request)
 
 
 @router.get("/members/{member_id}")
@@ -48,7 +47,8 @@ def update_member(
     member_id: Id, body: AdminMemberUpdate, viewer: Administrator, services: AppServices
 ) -> Profile:
     with services.database.begin_write() as session:
-        member = get_record(session, Member, member_id)
-        if body.status:
-            membership.change_status(session, viewer.id, member, body.status, body.reason)
-        return get_profile(session, member_id)
+        membership.update_member(session, viewer.id, get_record(session, Member, member_id), body)
+        profile = get_profile(session, member_id)
+    if body.model_fields_set & ACCESS_FIELD_NAMES:
+        services.sockets.close_connections(member_id)
+    return profile

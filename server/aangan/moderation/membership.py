@@ -8,8 +8,13 @@ from aangan.audit.service import record_action
 from aangan.auth.models import Account
 from aangan.core.errors import NotFoundError
 from aangan.members.administrators import reject_last_administrator
+from aangan.members.directory import index_member
 from aangan.members.errors import StatusConflictError
 from aangan.members.models import Member, MemberStatus
+from aangan.members.phone_changes import change_phone
+from aangan.members.profile_updates import apply_identity
+from aangan.members.schemas import Identity
+from aangan.moderation.schemas import AdminMemberUpdate
 from aangan.notifications.kinds import NotificationKind
 from aangan.notifications.service import notify_member
 
@@ -49,3 +54,19 @@ def grant_administrator(session: Session, phone: str) -> Member:
     member.is_administrator = True
     record_action(session, AuditAction.ADMIN_GRANTED_BY_OPERATOR, None, member.id)
     return member
+
+
+def update_member(
+    session: Session, actor_id: int, member: Member, update: AdminMemberUpdate
+) -> None:
+    changes = update.get_changes()
+    if changes.keys() & {*Identity.model_fields, "photo_url"}:
+        apply_identity(session, member, changes)
+        index_member(session, member)
+        if "photo_url" in changes:
+            member.photo_id = None
+        record_action(session, AuditAction.MEMBER_CORRECTED, actor_id, member.id)
+    if "phone" in changes and change_phone(session, member.id, update.phone):
+        record_action(session, AuditAction.PHONE_CHANGED, actor_id, member.id)
+    if "status" in changes:
+        change_status(session, actor_id, member, update.status, update.reason)

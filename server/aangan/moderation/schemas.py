@@ -1,18 +1,78 @@
-from typing import Annotated
+from datetime import datetime
+from typing import Annotated, Literal
 
 from pydantic import Field
 
-from aangan.core.schemas import MULTILINE, OMITTED, ApiModel, UpdateModel
+from aangan.audit.models import AuditAction
+from aangan.core.pagination import PageRequest, SearchRequest
+from aangan.core.phone_numbers import MobilePhone
+from aangan.core.schemas import MULTILINE, OMITTED, ApiModel, Id
 from aangan.members.models import MemberStatus
+from aangan.members.schemas import IdentityUpdate
+from aangan.reports.models import ReportCategory, ReportStatus, ReportTarget
 
 Reason = Annotated[str, Field(max_length=500), MULTILINE]
 
 
-class AdminMemberUpdate(UpdateModel):
+class AdminMemberUpdate(IdentityUpdate):
     status: MemberStatus = OMITTED
     reason: Reason | None = OMITTED
+    phone: MobilePhone = OMITTED
+    # An administrator can remove a member's photo, and cannot set one.
+    photo_url: None = OMITTED
+
+
+class AdminMemberRequest(SearchRequest):
+    status: MemberStatus | None = None
 
 
 class AdminSummary(ApiModel):
     member_count: int
     applicant_count: int
+    open_report_count: int
+
+
+class MemberReference(ApiModel):
+    id: Id
+    name: str
+
+
+class ReportCreate(ApiModel):
+    target_type: ReportTarget
+    target_id: Id
+    category: ReportCategory = ReportCategory.OTHER
+    reason: Reason = ""
+
+
+class ReportReceipt(ApiModel):
+    id: Id
+    status: ReportStatus
+
+
+class ReportClosure(ApiModel):
+    status: Literal[ReportStatus.CLOSED]
+    note: Reason = ""
+
+
+class ReportListRequest(PageRequest):
+    status: ReportStatus = ReportStatus.OPEN
+
+
+class ReportItem(ReportCreate, ReportReceipt):
+    reporter_id: Id | None
+    reporter_name: str | None
+    subject_id: Id | None
+    subject_name: str | None
+    subject_status: MemberStatus | None
+    content: str
+    photo_urls: list[str]
+    note: str | None
+    created_at: datetime
+
+
+class AuditItem(ApiModel):
+    id: Id
+    action: AuditAction
+    actor_name: str | None
+    member_name: str | None
+    created_at: datetime

@@ -6,7 +6,7 @@ from typing import NamedTuple
 from sqlalchemy import and_, func, select
 from sqlalchemy.orm import Session
 
-from aangan.core.json_arrays import expand_json_array
+from aangan.core.json_arrays import expand_json_array, is_in_json_array
 from aangan.core.pagination import AnyRow, AnySelect, CursorCodec, KeysetQuery, Page, RowPage
 from aangan.geo.distance import calculate_distance_km
 from aangan.geo.geohash import list_covering_prefixes
@@ -49,9 +49,7 @@ POSITION_RANK = (
 MEMBER_QUERY = KeysetQuery(
     PUBLIC_MEMBER_STATEMENT.add_columns(
         Member.geohash, Member.lat, Member.lng, Member.sort_name
-    ).where(
-        IS_OTHER_VISIBLE_MEMBER, Member.geohash.in_(select(expand_json_array("geohashes").c.value))
-    ),
+    ).where(IS_OTHER_VISIBLE_MEMBER, is_in_json_array(Member.geohash, "geohashes")),
     [POSITION_RANK, Member.sort_name, Member.id],
 )
 

@@ -9,9 +9,9 @@ from sqlalchemy.orm import Session
 from aangan.audit.models import AuditAction
 from aangan.audit.service import record_action
 from aangan.core.dates import get_current_time, get_end_of_day_in_india
-from aangan.core.errors import InvalidFieldsError, NotFoundError
+from aangan.core.errors import InvalidFieldsError
 from aangan.core.pagination import AnyRow, KeysetQuery, Page
-from aangan.core.records import get_record, has_record, set_attributes
+from aangan.core.records import fetch_row, get_record, has_record, set_attributes
 from aangan.media.models import PhotoPurpose
 from aangan.media.service import attach_photo, format_optional_photo_url
 from aangan.members.access import Viewer
@@ -81,9 +81,7 @@ def get_upcoming_events(session: Session) -> UpcomingEvents:
 
 
 def get_post(session: Session, viewer_id: int, post_id: int) -> PostDetail:
-    row = session.execute(DETAIL_STATEMENT, {"viewer_id": viewer_id, "post_id": post_id}).first()
-    if row is None:
-        raise NotFoundError(f"post {post_id} not found")
+    row = fetch_row(session, DETAIL_STATEMENT, viewer_id=viewer_id, post_id=post_id)
     own_count = row.own_attendee_count
     own_rsvp = (
         None

@@ -8,7 +8,7 @@ from aangan.core.records import get_record
 from aangan.core.schemas import LocalizedNames
 from aangan.members.models import Member
 from aangan.members.visibility import VIEWER_ID
-from aangan.notifications.kinds import TEMPLATES, format_link
+from aangan.notifications.kinds import TEMPLATES, NotificationKind, format_link
 from aangan.notifications.models import Notification
 from aangan.notifications.schemas import NotificationItem
 
@@ -17,7 +17,11 @@ LAST_READ_ID = (
 )
 JOINED_AT = select(Member.created_at).where(Member.id == VIEWER_ID).scalar_subquery()
 IS_LISTED = or_(
-    Notification.recipient_id == VIEWER_ID,
+    # Messages are pushed, but the Chat tab is their list.
+    and_(
+        Notification.recipient_id == VIEWER_ID,
+        Notification.kind != NotificationKind.MESSAGE_RECEIVED,
+    ),
     and_(Notification.recipient_id.is_(None), Notification.created_at >= JOINED_AT),
 )
 LIST_QUERY = KeysetQuery(

@@ -8,6 +8,8 @@ class NotificationKind(StrEnum):
     MEMBERSHIP_APPROVED = auto()
     POST_PUBLISHED = auto()
     APPLICATION_RECEIVED = auto()
+    REPORT_RECEIVED = auto()
+    MESSAGE_RECEIVED = auto()
 
 
 class Template(NamedTuple):
@@ -17,6 +19,12 @@ class Template(NamedTuple):
 
 
 TEMPLATES = {
+    NotificationKind.MESSAGE_RECEIVED: Template(
+        "/conversations/{target_id}", "New message", "नया संदेश"
+    ),
+    NotificationKind.REPORT_RECEIVED: Template(
+        "/admin/reports", "A member has sent a report", "एक सदस्य ने शिकायत भेजी है"
+    ),
     NotificationKind.MEMBERSHIP_APPROVED: Template(
         "/directory", "Welcome! Your membership is approved", "स्वागत है! आपकी सदस्यता स्वीकार हो गई है"
     ),

@@ -5,8 +5,10 @@ from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 from sqlalchemy.orm import Session
 
+from aangan.chat import messages as chat_messages
 from aangan.core.errors import NotFoundError
 from aangan.core.rate_limits import RateLimit
+from aangan.core.records import has_record
 from aangan.core.schemas import ApiModel
 from aangan.core.services import AppServices
 from aangan.media.images import PhotoSize, encode_photo_sizes
@@ -16,12 +18,14 @@ from aangan.media.storage import get_photo_path, write_photo_files
 from aangan.members import visibility as member_visibility
 from aangan.members.access import SignedInAccount, Viewer
 from aangan.news import service as news_service
+from aangan.reports.models import ReportPhoto
 
 MEMBER_UPLOAD_LIMIT = RateLimit("uploads per member per hour", 120, timedelta(hours=1))
 APPLICANT_UPLOAD_LIMIT = RateLimit("uploads per applicant per hour", 20, timedelta(hours=1))
 ACCESS_RULES: dict[PhotoPurpose, Callable[[Session, Viewer, str], bool]] = {
     PhotoPurpose.PROFILE: member_visibility.can_view_photo,
     PhotoPurpose.POST: news_service.can_view_photo,
+    PhotoPurpose.MESSAGE: chat_messages.can_view_photo,
 }
 
 router = APIRouter(prefix="/media", tags=["photos"])
@@ -36,6 +40,8 @@ def can_view_photo(session: Session, viewer: Viewer, photo: Photo) -> bool:
         return True
     if photo.purpose is None or not viewer.is_active:
         return False
+    if viewer.is_administrator and has_record(session, ReportPhoto.photo_id == photo.id):
+        return True
     return ACCESS_RULES[photo.purpose](session, viewer, photo.id)
 
 

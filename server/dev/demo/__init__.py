@@ -5,6 +5,7 @@ from random import Random
 from aangan.auth.models import Account
 from aangan.core.records import count_records
 from aangan.core.services import Services
+from dev.demo.chat import create_conversations
 from dev.demo.context import DemoContext
 from dev.demo.members import create_members
 from dev.demo.news import create_posts
@@ -18,3 +19,4 @@ def load_demo_data(services: Services) -> None:
         context = DemoContext(session, services.settings.media_directory, Random(7))
         create_members(context)
         create_posts(context)
+        create_conversations(context)

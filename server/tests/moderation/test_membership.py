@@ -57,3 +57,32 @@ def test_retried_approval_is_audited_once(services, administrator, applicant):
     with services.database.begin_read() as session:
         rows = session.execute(select(AuditEntry.action, AuditEntry.actor_id, AuditEntry.member_id))
         assert rows.all() == [("member_approved", int(administrator.id), int(applicant.id))]
+
+
+@pytest.mark.parametrize(
+    "parameters", [{"q": "अनिल"}, {"q": "+91 90000 00012"}, {"status": "suspended"}]
+)
+def test_admin_search_finds_a_suspended_member(community, administrator, parameters):
+    member = community.create_member(status="suspended", phone="9000000012")
+    assert administrator.list_values("/admin/members", "id", **parameters) == [member.id]
+
+
+def test_corrected_name_is_searchable(administrator, viewer):
+    administrator.patch(f"/admin/members/{viewer.id}", name="Farhan Wadia")
+    assert administrator.list_values("/members", "id", q="farhan") == [viewer.id]
+
+
+def test_reinstated_member_regains_access(community, administrator):
+    member = community.create_member(status="suspended")
+    set_status(administrator, member, "active")
+    assert member.get("/members").status_code == 200
+
+
+def test_audit_log_keeps_no_name_of_a_removed_member(administrator, applicant):
+    set_status(administrator, applicant, "active")
+    administrator.delete(f"/admin/members/{applicant.id}")
+    entries = administrator.list_items("/admin/audit-entries")
+    assert [(entry["action"], entry["actorName"], entry["memberName"]) for entry in entries] == [
+        ("member_removed", "Yamini Oberoi", None),
+        ("member_approved", "Yamini Oberoi", None),
+    ]

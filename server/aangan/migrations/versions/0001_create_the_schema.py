@@ -53,6 +53,10 @@ def upgrade() -> None:
                 "member_suspended",
                 "member_reinstated",
                 "admin_granted_by_operator",
+                "member_corrected",
+                "member_removed",
+                "phone_changed",
+                "report_closed",
                 "gotras_merged",
                 "gotra_split",
                 "post_created",
@@ -128,7 +132,9 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Integer(), nullable=True),
         sa.Column(
             "purpose",
-            sa.Enum("profile", "post", name="photopurpose", native_enum=False, length=40),
+            sa.Enum(
+                "profile", "post", "message", name="photopurpose", native_enum=False, length=40
+            ),
             nullable=True,
         ),
         sa.Column("created_at", sa.DateTime(), nullable=False),
@@ -232,6 +238,7 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(batch_op.f("ix_members_photo_id"), ["photo_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_members_sort_name"), ["sort_name"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_members_state_shows_city_status_sort_name"),
             ["state", "shows_city", "status", "sort_name"],
@@ -265,6 +272,25 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_blocks_blocked_id"), ["blocked_id"], unique=False)
 
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("initiator_id", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["initiator_id"],
+            ["members.id"],
+            name=op.f("fk_conversations_initiator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("conversations", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_conversations_initiator_id"), ["initiator_id"], unique=False
+        )
+
+    op.create_table(
         "member_search_terms",
         sa.Column("term", sa.String(), nullable=False),
         sa.Column("sort_key", sa.String(), nullable=False),
@@ -295,6 +321,8 @@ def upgrade() -> None:
                 "membership_approved",
                 "post_published",
                 "application_received",
+                "report_received",
+                "message_received",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
@@ -408,6 +436,57 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("reporter_id", sa.Integer(), nullable=True),
+        sa.Column("subject_id", sa.Integer(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum("user", "message", name="reporttarget", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Integer(), nullable=False),
+        sa.Column("content", sa.String(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "spam",
+                "abuse",
+                "false_details",
+                "other",
+                name="reportcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "closed", name="reportstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("note", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"],
+            ["members.id"],
+            name=op.f("fk_reports_reporter_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"], ["members.id"], name=op.f("fk_reports_subject_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("reports", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_reports_reporter_id"), ["reporter_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_reports_status"), ["status"], unique=False)
+        batch_op.create_index(batch_op.f("ix_reports_subject_id"), ["subject_id"], unique=False)
+
+    op.create_table(
         "deliveries",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("notification_id", sa.Integer(), nullable=False),
@@ -442,6 +521,90 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_deliveries_recipient_id"), ["recipient_id"], unique=False
         )
+
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("conversation_id", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Integer(), nullable=True),
+        sa.Column("client_id", sa.String(), nullable=False),
+        sa.Column("photo_id", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("text", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_messages_photo_id")),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["members.id"], name=op.f("fk_messages_sender_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("messages", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_messages_conversation_id"), ["conversation_id"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_messages_photo_id"), ["photo_id"], unique=False)
+
+    op.create_table(
+        "participants",
+        sa.Column("conversation_id", sa.Integer(), nullable=False),
+        sa.Column("member_id", sa.Integer(), nullable=False),
+        sa.Column("partner_id", sa.Integer(), nullable=True),
+        sa.Column("last_read_message_id", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_participants_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_participants_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["members.id"],
+            name=op.f("fk_participants_partner_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "member_id", name=op.f("pk_participants")),
+        sa.UniqueConstraint(
+            "partner_id", "member_id", name=op.f("uq_participants_partner_id_member_id")
+        ),
+    )
+    with op.batch_alter_table("participants", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_participants_member_id_last_activity_at_conversation_id"),
+            ["member_id", "last_activity_at", "conversation_id"],
+            unique=False,
+        )
+
+    op.create_table(
+        "report_photos",
+        sa.Column("report_id", sa.Integer(), nullable=False),
+        sa.Column("photo_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_report_photos_photo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_report_photos_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("report_id", "photo_id", name=op.f("pk_report_photos")),
+    )
+    with op.batch_alter_table("report_photos", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_report_photos_photo_id"), ["photo_id"], unique=False)
 
     op.create_table(
         "rsvps",

@@ -1,0 +1,22 @@
+from fastapi import APIRouter
+
+from aangan.core.records import count_records
+from aangan.core.services import AppServices
+from aangan.members.access import Administrator
+from aangan.members.models import Member
+from aangan.members.visibility import IS_ACTIVE_MEMBER
+from aangan.moderation.member_search import IS_APPLICANT
+from aangan.moderation.schemas import AdminSummary
+from aangan.reports.models import Report, ReportStatus
+
+router = APIRouter(tags=["moderation"])
+
+
+@router.get("/admin/summary")
+def get_admin_summary(_viewer: Administrator, services: AppServices) -> AdminSummary:
+    with services.database.begin_read() as session:
+        return AdminSummary(
+            member_count=count_records(session, Member, IS_ACTIVE_MEMBER),
+            applicant_count=count_records(session, Member, IS_APPLICANT),
+            open_report_count=count_records(session, Report, Report.status == ReportStatus.OPEN),
+        )

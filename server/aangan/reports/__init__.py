@@ -1,0 +1,1 @@
+"""Stored reports of abuse, with copies of the reported content."""
