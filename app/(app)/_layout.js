@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useStackOptions } from '../../src/components/navigation/useStackOptions';
 import { ProfileLoadingScreen } from '../../src/features/account/components/ProfileLoadingScreen';
 import { useAccountStage } from '../../src/features/account/useAccountStage';
+import { ChatProvider } from '../../src/features/chat/ChatProvider';
 import { usePushEvents, usePushRegistration } from '../../src/features/notifications/push';
 
 // A screen opened by a link gets the tabs beneath it.
@@ -11,7 +12,11 @@ export const unstable_settings = { anchor: '(tabs)' };
 function MemberNavigator() {
   usePushRegistration();
   usePushEvents();
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <ChatProvider>
+      <Stack screenOptions={useStackOptions()} />
+    </ChatProvider>
+  );
 }
 
 export default function MemberLayout() {

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryBoundary } from '../../src/components/ui/QueryBoundary';
-import { Screen, ScrollContent } from '../../src/components/ui/Screen';
-import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
+import { QueryScreen } from '../../src/components/ui/QueryScreen';
+import { ScrollContent } from '../../src/components/ui/Screen';
 import { useOwnProfile, useUpdateProfile } from '../../src/features/members/api';
 import { PrivacyChoices } from '../../src/features/members/components/PrivacyChoices';
 import { PrivacyPreview } from '../../src/features/members/components/PrivacyPreview';
@@ -32,10 +31,12 @@ function PrivacySettings({ profile }) {
 export default function PrivacyScreen() {
   const { t } = useTranslation();
   return (
-    <Screen header={<ScreenHeader overline={t('privacy.overline')} title={t('privacy.title')} />}>
-      <QueryBoundary query={useOwnProfile()}>
-        {(profile) => <PrivacySettings profile={profile} />}
-      </QueryBoundary>
-    </Screen>
+    <QueryScreen
+      overline={t('privacy.overline')}
+      title={t('privacy.title')}
+      query={useOwnProfile()}
+    >
+      {(profile) => <PrivacySettings profile={profile} />}
+    </QueryScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ConsentField } from '../../src/components/form/ConsentField';
+import { CheckboxField } from '../../src/components/form/CheckboxField';
 import { SubmitButton } from '../../src/components/form/SubmitButton';
 import { useFormDraft } from '../../src/components/form/useFormDraft';
 import { useValidatedForm } from '../../src/components/form/useValidatedForm';
@@ -85,7 +85,7 @@ export default function ProfileSetupScreen() {
       }
       footer={
         <>
-          <ConsentField control={control} name="hasAcceptedTerms" label={t('setup.acceptTerms')} />
+          <CheckboxField control={control} name="hasAcceptedTerms" label={t('setup.acceptTerms')} />
           <SubmitButton form={form} label={t('setup.submit')} />
         </>
       }

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '../../src/components/form/SubmitButton';
 import { useEditorForm } from '../../src/components/form/useEditorForm';
-import { QueryBoundary } from '../../src/components/ui/QueryBoundary';
-import { Screen, ScrollContent } from '../../src/components/ui/Screen';
-import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
+import { QueryScreen } from '../../src/components/ui/QueryScreen';
+import { ScrollContent } from '../../src/components/ui/Screen';
 import { useOwnProfile, useUpdateProfile } from '../../src/features/members/api';
 import { IdentityFields } from '../../src/features/members/components/IdentityFields';
 import { createProfileValues, profileSchema } from '../../src/features/members/schema';
@@ -31,10 +30,8 @@ function ProfileForm({ profile }) {
 export default function EditProfileScreen() {
   const { t } = useTranslation();
   return (
-    <Screen header={<ScreenHeader overline={t('account.overline')} title={t('profile.edit')} />}>
-      <QueryBoundary query={useOwnProfile()}>
-        {(profile) => <ProfileForm profile={profile} />}
-      </QueryBoundary>
-    </Screen>
+    <QueryScreen overline={t('account.overline')} title={t('profile.edit')} query={useOwnProfile()}>
+      {(profile) => <ProfileForm profile={profile} />}
+    </QueryScreen>
   );
 }

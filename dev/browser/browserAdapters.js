@@ -18,6 +18,13 @@ export const browserAdapters = {
     subscribe: () => () => {},
     dismissAll: async () => {},
   },
+  // The dev server's browser bridge moves the query into the Authorization header.
+  createSocketClass: (token) =>
+    class QueryTokenSocket extends WebSocket {
+      constructor(url) {
+        super(`${url}?${token}`);
+      }
+    },
   files: browserFiles,
   secureStorage: {
     getItem: async (key) => localStorage.getItem(key),

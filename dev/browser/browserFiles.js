@@ -10,5 +10,8 @@ export async function uploadFileWithFetch({ url, file, headers, signal, onProgre
 export const browserFiles = {
   uploadFile: uploadFileWithFetch,
   // The browser keeps photos in object URLs, which end with the page.
+  retainFile: async (uri) => uri,
+  hasFile: () => true,
+  deleteFile() {},
   eraseAccountFiles: async () => {},
 };

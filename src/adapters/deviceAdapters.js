@@ -6,12 +6,14 @@ import { deviceLocation } from './location';
 import { devicePhotos } from './photos';
 import { devicePush } from './push';
 import { deviceSecureStorage } from './secureStorage';
+import { createDeviceSocketClass } from './socket';
 
 export const deviceAdapters = {
   MapView: DeviceMap,
   DateTimePicker: DeviceDateTimePicker,
   calendar: deviceCalendar,
   push: devicePush,
+  createSocketClass: createDeviceSocketClass,
   files: deviceFiles,
   location: deviceLocation,
   photos: devicePhotos,

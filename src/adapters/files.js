@@ -1,8 +1,16 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-// Cache subdirectories in which Expo modules leave copies of the member's files.
-const PRIVATE_CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+const RETAINED_DIRECTORY = new Directory(Paths.document, 'retained');
+// Expo modules leave copies of the member's files in these cache subdirectories.
+const ACCOUNT_DIRECTORIES = [
+  RETAINED_DIRECTORY,
+  ...['ImagePicker', 'ImageManipulator'].map((name) => new Directory(Paths.cache, name)),
+];
+
+function deleteIfPresent(entry) {
+  if (entry.exists) entry.delete();
+}
 
 export const deviceFiles = {
   /** Sends `file` as the multipart field `file`. Resolves to `{status, headers, body}`. */
@@ -18,11 +26,19 @@ export const deviceFiles = {
     });
   },
 
+  /** Moves a file out of the cache, which the system may empty. Resolves to its new URI. */
+  async retainFile(uri) {
+    RETAINED_DIRECTORY.create({ idempotent: true });
+    const file = new File(uri);
+    await file.move(RETAINED_DIRECTORY);
+    return file.uri;
+  },
+
+  hasFile: (uri) => new File(uri).exists,
+  deleteFile: (uri) => deleteIfPresent(new File(uri)),
+
   async eraseAccountFiles() {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-    for (const directoryName of PRIVATE_CACHE_DIRECTORY_NAMES) {
-      const directory = new Directory(Paths.cache, directoryName);
-      if (directory.exists) directory.delete();
-    }
+    ACCOUNT_DIRECTORIES.forEach(deleteIfPresent);
   },
 };

@@ -1,5 +1,6 @@
 import createClient from 'openapi-fetch';
 
+import { waitSeconds } from '../lib/timers';
 import { ApiError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -46,13 +47,13 @@ export function createApiClient({ apiUrl, token, files, onSessionEnd, onNetworkE
     if (response.status < 300) return response.body ?? null;
 
     const error = createResponseError(response);
-    const waitSeconds = error.body.retryAfterSeconds;
+    const { retryAfterSeconds } = error.body;
     if (
       error.status === 429 &&
-      waitSeconds <= MAX_AUTOMATIC_WAIT_SECONDS &&
+      retryAfterSeconds <= MAX_AUTOMATIC_WAIT_SECONDS &&
       retryCount < MAX_RATE_LIMIT_RETRY_COUNT
     ) {
-      await new Promise((resolve) => setTimeout(resolve, waitSeconds * 1000));
+      await waitSeconds(retryAfterSeconds);
       if (!signal?.aborted) return executeRequest(sendRequest, timeoutMs, signal, retryCount + 1);
     }
     if (SESSION_END_CODES.includes(error.code)) onSessionEnd(error.code);

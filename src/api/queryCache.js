@@ -6,14 +6,15 @@ import {
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
+import { limitJsonLength } from '../lib/jsonLength';
 import { isTransientError } from './errors';
 
 const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60_000;
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
-const MAX_PERSISTED_PAGE_COUNT = 5;
+const MAX_PERSISTED_PAGE_COUNT = 3;
 // Android's AsyncStorage cannot read a row over 2 MB, and a character takes up to 3 bytes.
-const MAX_PERSISTED_CHARACTER_COUNT = 480_000;
+const MAX_PERSISTED_CHARACTER_COUNT = 340_000;
 
 export function createQueryClient() {
   return new QueryClient({
@@ -57,16 +58,8 @@ function compareByPriority(first, second) {
 }
 
 function serializeCache({ clientState, ...header }) {
-  let characterCount = 0;
-  const queries = clientState.queries
-    .map(truncateQuery)
-    .sort(compareByPriority)
-    .filter((query) => {
-      const queryLength = JSON.stringify(query).length;
-      if (characterCount + queryLength > MAX_PERSISTED_CHARACTER_COUNT) return false;
-      characterCount += queryLength;
-      return true;
-    });
+  const rankedQueries = clientState.queries.map(truncateQuery).sort(compareByPriority);
+  const queries = limitJsonLength(rankedQueries, MAX_PERSISTED_CHARACTER_COUNT);
   return JSON.stringify({ ...header, clientState: { mutations: [], queries } });
 }
 

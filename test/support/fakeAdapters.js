@@ -1,9 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { uploadFileWithFetch } from '../../dev/browser/browserFiles';
+import { browserFiles, uploadFileWithFetch } from '../../dev/browser/browserFiles';
 import { SchematicMap } from '../../dev/browser/SchematicMap';
 import { TextDateTimePicker } from '../../dev/browser/TextDateTimePicker';
+import { createDeviceSocketClass } from '../../src/adapters/socket';
 
 export function createDataUri(content) {
   return `data:application/octet-stream;base64,${Buffer.from(content).toString('base64')}`;
@@ -32,7 +33,12 @@ export function createFakeAdapters(apiUrl) {
       dismissAll: jest.fn(),
     },
     crashReporter: { reportError: jest.fn() },
-    files: { uploadFile: jest.fn(uploadFileWithFetch), eraseAccountFiles: jest.fn() },
+    createSocketClass: createDeviceSocketClass,
+    files: {
+      ...browserFiles,
+      uploadFile: jest.fn(uploadFileWithFetch),
+      eraseAccountFiles: jest.fn(),
+    },
     location: {
       getPermission: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => 'granted'),

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
+import NodeWebSocket from 'ws';
 
 import { createStore } from '../../src/lib/store';
 
@@ -23,6 +24,15 @@ globalThis.fetch = async (input, options) => {
     text: await response.clone().text(),
   });
   return response;
+};
+
+globalThis.WebSocket = class PhoneSocket extends NodeWebSocket {
+  constructor(...socketArguments) {
+    super(...socketArguments);
+    const terminateIfOffline = () => network.status.getState().isConnected || this.terminate();
+    this.on('close', network.status.subscribe(terminateIfOffline));
+    terminateIfOffline();
+  }
 };
 
 NetInfo.addEventListener.mockImplementation((listener) => {

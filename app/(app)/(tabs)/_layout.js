@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PillTabBar, TAB_BAR_OVERLAY_HEIGHT } from '../../../src/components/navigation/PillTabBar';
 import { BottomOverlayContext } from '../../../src/components/ui/Screen';
+import { useUnreadMessageCount } from '../../../src/features/chat/api';
 
 const TAB_ICONS = {
   news: NewspaperIcon,
@@ -19,6 +20,7 @@ const TAB_ICONS = {
 
 export default function TabLayout() {
   const { t } = useTranslation();
+  const badgeCounts = { chat: useUnreadMessageCount() };
   return (
     <BottomOverlayContext value={TAB_BAR_OVERLAY_HEIGHT}>
       <Tabs
@@ -26,7 +28,11 @@ export default function TabLayout() {
         tabBar={(tabBarProps) => <PillTabBar {...tabBarProps} />}
       >
         {Object.entries(TAB_ICONS).map(([name, tabBarIcon]) => (
-          <Tabs.Screen key={name} name={name} options={{ title: t(`tabs.${name}`), tabBarIcon }} />
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{ title: t(`tabs.${name}`), tabBarIcon, tabBarBadge: badgeCounts[name] }}
+          />
         ))}
       </Tabs>
     </BottomOverlayContext>

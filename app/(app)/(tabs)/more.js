@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import BanIcon from 'lucide-react-native/icons/ban';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import LockIcon from 'lucide-react-native/icons/lock';
 import LogOutIcon from 'lucide-react-native/icons/log-out';
@@ -43,6 +44,11 @@ export default function MoreScreen() {
             icon={LockIcon}
             title={t('privacy.title')}
             onPress={() => router.push('/privacy')}
+          />
+          <ListRow
+            icon={BanIcon}
+            title={t('safety.blockedMembers')}
+            onPress={() => router.push('/blocked')}
           />
         </RowGroup>
       </Section>

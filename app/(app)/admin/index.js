@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import GitMergeIcon from 'lucide-react-native/icons/git-merge';
+import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
+import UserSearchIcon from 'lucide-react-native/icons/user-search';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Section } from '../../../src/components/ui/Card';
 import { ListRow, RowGroup } from '../../../src/components/ui/ListRow';
-import { QueryBoundary } from '../../../src/components/ui/QueryBoundary';
-import { Screen, ScrollContent } from '../../../src/components/ui/Screen';
-import { ScreenHeader } from '../../../src/components/ui/ScreenHeader';
-import { ListSkeleton } from '../../../src/components/ui/Skeleton';
+import { QueryScreen } from '../../../src/components/ui/QueryScreen';
+import { ScrollContent } from '../../../src/components/ui/Screen';
 import { useRefreshControl } from '../../../src/components/ui/useRefreshControl';
 import { useAdminSummary } from '../../../src/features/moderation/api';
 import { QueueTile } from '../../../src/features/moderation/components/QueueTile';
@@ -19,29 +19,47 @@ export default function AdminPanelScreen() {
   const refreshControl = useRefreshControl(summary.refetch);
   const overline = summary.data && t('directory.memberCount', { count: summary.data.memberCount });
   return (
-    <Screen header={<ScreenHeader overline={overline} title={t('admin.title')} />}>
-      <QueryBoundary query={summary} skeleton={<ListSkeleton />}>
-        {(counts) => (
-          <ScrollContent refreshControl={refreshControl}>
-            <View className="flex-row gap-2">
-              <QueueTile
-                count={counts.applicantCount}
-                label={t('admin.applicants')}
-                href="/admin/applicants"
+    <QueryScreen overline={overline} title={t('admin.title')} query={summary}>
+      {(counts) => (
+        <ScrollContent refreshControl={refreshControl}>
+          <View className="flex-row gap-2">
+            <QueueTile
+              count={counts.applicantCount}
+              label={t('admin.applicants')}
+              href="/admin/applicants"
+            />
+            <QueueTile
+              count={counts.openReportCount}
+              label={t('admin.openReports', { count: counts.openReportCount })}
+              href="/admin/reports"
+            />
+          </View>
+          <Section title={t('directory.members')}>
+            <RowGroup>
+              <ListRow
+                icon={UserSearchIcon}
+                title={t('directory.find')}
+                subtitle={t('admin.findHint')}
+                onPress={() => router.push('/admin/members')}
               />
-            </View>
-            <Section title={t('admin.records')}>
-              <RowGroup>
-                <ListRow
-                  icon={GitMergeIcon}
-                  title={t('gotras.spellings')}
-                  onPress={() => router.push('/admin/gotras')}
-                />
-              </RowGroup>
-            </Section>
-          </ScrollContent>
-        )}
-      </QueryBoundary>
-    </Screen>
+            </RowGroup>
+          </Section>
+          <Section title={t('admin.records')}>
+            <RowGroup>
+              <ListRow
+                icon={GitMergeIcon}
+                title={t('gotras.spellings')}
+                onPress={() => router.push('/admin/gotras')}
+              />
+              <ListRow
+                icon={ScrollTextIcon}
+                title={t('admin.activity')}
+                onPress={() => router.push('/admin/activity')}
+              />
+            </RowGroup>
+          </Section>
+        </ScrollContent>
+      )}
+    </QueryScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
@@ -6,52 +7,77 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../src/api/SessionProvider';
 import { Button, ButtonRow } from '../../../src/components/ui/Button';
 import { Section } from '../../../src/components/ui/Card';
-import { QueryBoundary } from '../../../src/components/ui/QueryBoundary';
+import { hasUsableData, QueryBoundary } from '../../../src/components/ui/QueryBoundary';
 import { Screen, ScrollContent } from '../../../src/components/ui/Screen';
 import { ScreenHeader } from '../../../src/components/ui/ScreenHeader';
+import { useStartConversation } from '../../../src/features/chat/api';
 import { useMember } from '../../../src/features/members/api';
 import {
   MemberDetailRows,
   MemberHeading,
 } from '../../../src/features/members/components/MemberDetails';
+import { SafetyMenu } from '../../../src/features/safety/components/SafetyMenu';
 import { callPhone } from '../../../src/lib/externalApps';
 
-function MemberContent({ member }) {
+function ContactButtons({ member }) {
   const { t } = useTranslation();
-  const isOwnProfile = useSession().accountId === member.id;
+  const { startConversation, isStarting } = useStartConversation();
   return (
-    <ScrollContent>
-      <MemberHeading member={member} />
-      <ButtonRow>
-        {isOwnProfile && (
-          <Button
-            icon={PencilIcon}
-            label={t('profile.edit')}
-            onPress={() => router.push('/edit-profile')}
-          />
-        )}
-        {!isOwnProfile && member.phone && (
-          <Button
-            tone="muted"
-            icon={PhoneIcon}
-            label={t('common.call')}
-            onPress={() => callPhone(member.phone)}
-          />
-        )}
-      </ButtonRow>
-      <Section title={t(isOwnProfile ? 'privacy.preview' : 'common.details')}>
-        <MemberDetailRows member={member} />
-      </Section>
-    </ScrollContent>
+    <ButtonRow>
+      {member.allowChat && (
+        <Button
+          icon={MessageCircleIcon}
+          label={t('chat.message')}
+          isLoading={isStarting}
+          onPress={() => startConversation(member.id)}
+        />
+      )}
+      {member.phone && (
+        <Button
+          tone="muted"
+          icon={PhoneIcon}
+          label={t('common.call')}
+          onPress={() => callPhone(member.phone)}
+        />
+      )}
+    </ButtonRow>
   );
 }
 
 export default function MemberDetailScreen() {
+  const { t } = useTranslation();
   const { memberId } = useLocalSearchParams();
-  const member = useMember(memberId);
+  const memberQuery = useMember(memberId);
+  const isOwnProfile = useSession().accountId === memberId;
   return (
-    <Screen header={<ScreenHeader />}>
-      <QueryBoundary query={member}>{(data) => <MemberContent member={data} />}</QueryBoundary>
+    <Screen
+      header={
+        <ScreenHeader>
+          {hasUsableData(memberQuery) && !isOwnProfile && <SafetyMenu member={memberQuery.data} />}
+        </ScreenHeader>
+      }
+    >
+      <QueryBoundary query={memberQuery}>
+        {(member) => (
+          <ScrollContent>
+            <MemberHeading member={member} />
+            {isOwnProfile ? (
+              <ButtonRow>
+                <Button
+                  icon={PencilIcon}
+                  label={t('profile.edit')}
+                  onPress={() => router.push('/edit-profile')}
+                />
+              </ButtonRow>
+            ) : (
+              <ContactButtons member={member} />
+            )}
+            <Section title={t(isOwnProfile ? 'privacy.preview' : 'common.details')}>
+              <MemberDetailRows member={member} />
+            </Section>
+          </ScrollContent>
+        )}
+      </QueryBoundary>
     </Screen>
   );
 }

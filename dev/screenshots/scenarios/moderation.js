@@ -5,6 +5,14 @@ const login = 'administrator';
 module.exports = [
   { name: 'admin', login, path: '/admin' },
   ...createScenarios(
+    { name: 'admin-reports', login, path: '/admin/reports' },
+    createListStates('/admin/reports'),
+  ),
+  { name: 'admin-members', login, path: '/admin/members' },
+  { name: 'admin-member', login, path: '/admin/members/3' },
+  { name: 'admin-member-edit', login, path: '/admin/members/3/edit' },
+  { name: 'admin-activity', login, path: '/admin/activity' },
+  ...createScenarios(
     { name: 'admin-gotras', login, path: '/admin/gotras' },
     { spellings: pressInOrder('Goyal · Goel · गोयल') },
   ),

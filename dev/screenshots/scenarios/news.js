@@ -16,7 +16,7 @@ module.exports = [
   ...createScenarios(
     { name: 'post', login, path: '/posts/7' },
     {
-      ...createDetailStates('/posts/7'),
+      ...createDetailStates('/posts(/7)?'),
       end: scrollToEnd,
       menu: pressInOrder('common.moreActions'),
       photo: (driver) => driver.pressControl('photos.numbered', { position: 1, total: 1 }),

@@ -8,7 +8,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { FieldContainer } from './FieldContainer';
 
-export function ConsentField({ control, name, label }) {
+export function CheckboxField({ control, name, label }) {
   const {
     field: { value, onChange },
     fieldState: { error },

@@ -15,7 +15,7 @@ function createClusterIndex(points) {
     properties: { point, count: point.count },
   }));
   return new Supercluster({
-    radius: 110,
+    radius: 80,
     maxZoom: MAX_ZOOM,
     map: ({ count }) => ({ count }),
     reduce(total, { count }) {

@@ -13,16 +13,19 @@ import { Touchable } from './Touchable';
 export function ActionMenu({ actions }) {
   const { t } = useTranslation();
   const menu = useDisclosure();
+  const anchor = (
+    <IconButton label={t('common.moreActions')} icon={EllipsisIcon} onPress={menu.open} />
+  );
+  // A closed Menu runs its hide animation on mount, whose end would close a menu opened meanwhile.
+  if (!menu.isOpen) return anchor;
   return (
     <Menu
-      visible={menu.isOpen}
+      visible
       onDismiss={menu.close}
       anchorPosition="bottom"
       overlayAccessibilityLabel={t('common.close')}
       contentStyle={{ borderRadius: tokens.radius.field }}
-      anchor={
-        <IconButton label={t('common.moreActions')} icon={EllipsisIcon} onPress={menu.open} />
-      }
+      anchor={anchor}
     >
       {actions.filter(Boolean).map(({ label, icon, isDestructive, onPress }) => (
         <Touchable

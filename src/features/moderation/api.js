@@ -30,3 +30,36 @@ export function useUpdateMember(memberId) {
     { invalidatedPaths: ['/admin', '/me', '/gotras'] },
   );
 }
+
+/** @returns {{data?: Schemas['Profile'][]}} */
+export function useMemberProfiles(query) {
+  return usePagedQuery('/admin/members', { query });
+}
+
+export function useRemoveMember(memberId) {
+  return useApiMutation(
+    (api) => api.delete('/admin/members/{member_id}', { pathParams: { member_id: memberId } }),
+    { invalidatedPaths: ['/'] },
+  );
+}
+
+/** @returns {{data?: Schemas['ReportItem'][]}} */
+export function useReports(status) {
+  return usePagedQuery('/admin/reports', { query: { status }, staleTime: 0 });
+}
+
+export function useCloseReport(reportId) {
+  return useApiMutation(
+    (api, note) =>
+      api.patch('/admin/reports/{report_id}', {
+        pathParams: { report_id: reportId },
+        body: { status: 'closed', note },
+      }),
+    { invalidatedPaths: ['/admin'] },
+  );
+}
+
+/** @returns {{data?: Schemas['AuditItem'][]}} */
+export function useAuditEntries() {
+  return usePagedQuery('/admin/audit-entries', { staleTime: 0 });
+}

@@ -16,7 +16,7 @@ import { useDisclosure } from '../../lib/useDisclosure';
  * Returns `open`, which asks for camera or library, and the `sheet` element to render. `onPick`
  * receives the URIs of compressed photos. With `onRemove`, the sheet also offers removal.
  */
-export function usePhotoPicker({ maxCount = 1, onPick, onRemove }) {
+export function usePhotoPicker({ maxCount = 1, recoversPendingPhotos = true, onPick, onRemove }) {
   const { t } = useTranslation();
   const { photos } = useAdapters();
   const disclosure = useDisclosure();
@@ -45,8 +45,8 @@ export function usePhotoPicker({ maxCount = 1, onPick, onRemove }) {
 
   const recoverPhotos = useEffectEvent(() => deliverPhotos(photos.recoverPendingPhotos()));
   useEffect(() => {
-    recoverPhotos();
-  }, []);
+    if (recoversPendingPhotos) recoverPhotos();
+  }, [recoversPendingPhotos]);
 
   const sheet = disclosure.isOpen && (
     <ModalSheet title={t('photos.photo')} onClose={disclosure.close}>

@@ -2,10 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../../src/components/ui/Notice';
-import { QueryBoundary } from '../../../../src/components/ui/QueryBoundary';
-import { Screen, ScrollContent } from '../../../../src/components/ui/Screen';
-import { ScreenHeader } from '../../../../src/components/ui/ScreenHeader';
-import { ListSkeleton } from '../../../../src/components/ui/Skeleton';
+import { QueryScreen } from '../../../../src/components/ui/QueryScreen';
+import { ScrollContent } from '../../../../src/components/ui/Screen';
 import {
   useAdminSummary,
   useApplicants,
@@ -48,10 +46,8 @@ export default function ApplicantScreen() {
       ? t('common.position', { position: queueIndex + 1, total })
       : t('admin.title');
   return (
-    <Screen header={<ScreenHeader overline={overline} title={t('admin.newMember')} />}>
-      <QueryBoundary query={applicant} skeleton={<ListSkeleton />}>
-        {(data) => <ApplicantContent applicant={data} />}
-      </QueryBoundary>
-    </Screen>
+    <QueryScreen overline={overline} title={t('admin.newMember')} query={applicant}>
+      {(data) => <ApplicantContent applicant={data} />}
+    </QueryScreen>
   );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Icon, IconCircle } from '../../../components/ui/Icon';
+import { joinDetails } from '../../../lib/text';
 import { useAdminSummary } from '../api';
 
 export function AdminPanelCard() {
@@ -21,7 +22,10 @@ export function AdminPanelCard() {
         </AppText>
         {summary && (
           <AppText variant="secondary" color="surfaceMuted">
-            {t('admin.approvalCount', { count: summary.applicantCount })}
+            {joinDetails(
+              t('admin.approvalCount', { count: summary.applicantCount }),
+              t('admin.reportCount', { count: summary.openReportCount }),
+            )}
           </AppText>
         )}
       </View>

@@ -11,6 +11,7 @@ import nearby from './nearby.json';
 import news from './news.json';
 import notifications from './notifications.json';
 import photos from './photos.json';
+import safety from './safety.json';
 
 export const ENGLISH_RESOURCES = [
   account,
@@ -26,4 +27,5 @@ export const ENGLISH_RESOURCES = [
   news,
   notifications,
   photos,
+  safety,
 ];
