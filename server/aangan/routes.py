@@ -12,6 +12,8 @@ from aangan.chat.router import router as chat_router
 from aangan.chat.socket_router import router as socket_router
 from aangan.core.error_handlers import register_error_handlers
 from aangan.core.errors import ErrorResponse
+from aangan.facilities.post_router import router as facility_post_router
+from aangan.facilities.router import router as facility_router
 from aangan.gazetteer.router import router as gazetteer_router
 from aangan.members.access import require_account
 from aangan.members.router import router as member_router
@@ -28,6 +30,8 @@ from aangan.photos.router import router as photo_router
 
 ROUTERS = (
     association_router,
+    facility_post_router,
+    facility_router,
     deletion_router,
     admin_summary_router,
     block_router,

@@ -91,3 +91,8 @@ def partner(community):
 @pytest.fixture
 def conversation_id(viewer, partner):
     return start_conversation(viewer, partner)
+
+
+@pytest.fixture
+def representative(community):
+    return community.create_member(role="rep")

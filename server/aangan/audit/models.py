@@ -22,6 +22,10 @@ class AuditAction(StrEnum):
     POST_CREATED = auto()
     POST_UPDATED = auto()
     POST_DELETED = auto()
+    ROLES_CHANGED = auto()
+    FACILITY_CREATED = auto()
+    FACILITY_UPDATED = auto()
+    FACILITY_DELETED = auto()
 
 
 class AuditEntry(Base):

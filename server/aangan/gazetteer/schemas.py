@@ -41,3 +41,11 @@ class PlaceFilter(ApiModel):
             "state": state,
             "city_key": resolve_city_key(self.city, state) if self.city else None,
         }
+
+
+class Location(ApiModel):
+    names: LocalizedNames
+    postal_area: str | None = None
+    state_names: LocalizedNames
+    lat: float
+    lng: float

@@ -87,6 +87,14 @@ def require_administrator(services: AppServices, credentials: BearerCredentials)
     return viewer
 
 
+def require_facility_editor(services: AppServices, credentials: BearerCredentials) -> Viewer:
+    viewer = require_active_member(services, credentials)
+    if not (viewer.is_administrator or viewer.is_representative):
+        raise ForbiddenError("route requires role rep or admin")
+    return viewer
+
+
 SignedInAccount = Annotated[Viewer, Depends(require_account)]
 ActiveMember = Annotated[Viewer, Depends(require_active_member)]
 Administrator = Annotated[Viewer, Depends(require_administrator)]
+FacilityEditor = Annotated[Viewer, Depends(require_facility_editor)]

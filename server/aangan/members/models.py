@@ -90,3 +90,17 @@ class Block(Base):
     blocked_id: Mapped[int] = mapped_column(
         ForeignKey(Member.id, ondelete="CASCADE"), primary_key=True, index=True
     )
+
+
+class FacilityAssignment(Base):
+    """A facility that a representative may edit."""
+
+    __tablename__ = "facility_assignments"
+
+    member_id: Mapped[int] = mapped_column(
+        ForeignKey(Member.id, ondelete="CASCADE"), primary_key=True
+    )
+    # Referenced by name, because the facilities feature is in a higher layer.
+    facility_id: Mapped[int] = mapped_column(
+        ForeignKey("facilities.id", ondelete="CASCADE"), primary_key=True, index=True
+    )

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import JSON, Select, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from aangan.auth.models import Account
@@ -13,11 +13,16 @@ from aangan.gotras.models import Gotra
 from aangan.gotras.service import GOTRA_NAME_COLUMNS, get_gotra_fields
 from aangan.media.service import format_optional_photo_url
 from aangan.members.errors import ProfileNotFoundError
-from aangan.members.models import Member
+from aangan.members.models import FacilityAssignment, Member
 from aangan.members.schemas import OwnProfile, Privacy, Profile, Role, Visibility
 
+REP_FACILITY_IDS = (
+    select(func.json_group_array(FacilityAssignment.facility_id, type_=JSON))
+    .where(FacilityAssignment.member_id == Member.id)
+    .label("rep_facility_ids")
+)
 PROFILE_STATEMENT = (
-    select(Member.__table__, Account.phone, *GOTRA_NAME_COLUMNS)
+    select(Member.__table__, Account.phone, *GOTRA_NAME_COLUMNS, REP_FACILITY_IDS)
     .select_from(Member)
     .outerjoin(Account, Account.id == Member.id)
     .outerjoin(Gotra, Gotra.id == Member.gotra_id)

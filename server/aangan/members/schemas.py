@@ -122,6 +122,7 @@ class Profile(Place):
     father_name: str
     photo_url: str | None
     roles: list[Role]
+    rep_facility_ids: list[Id]
     status: MemberStatus
     status_reason: str | None
     submitted_at: datetime

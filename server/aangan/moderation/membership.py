@@ -14,6 +14,7 @@ from aangan.members.models import Member, MemberStatus
 from aangan.members.phone_changes import change_phone
 from aangan.members.profile_updates import apply_identity
 from aangan.members.schemas import Identity
+from aangan.moderation.roles import change_roles
 from aangan.moderation.schemas import AdminMemberUpdate
 from aangan.notifications.kinds import NotificationKind
 from aangan.notifications.service import notify_member
@@ -70,3 +71,5 @@ def update_member(
         record_action(session, AuditAction.PHONE_CHANGED, actor_id, member.id)
     if "status" in changes:
         change_status(session, actor_id, member, update.status, update.reason)
+    if changes.keys() & {"roles", "rep_facility_ids"}:
+        change_roles(session, actor_id, member, update.roles, update.rep_facility_ids)

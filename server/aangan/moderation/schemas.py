@@ -8,7 +8,7 @@ from aangan.core.pagination import PageRequest, SearchRequest
 from aangan.core.phone_numbers import MobilePhone
 from aangan.core.schemas import MULTILINE, OMITTED, ApiModel, Id
 from aangan.members.models import MemberStatus
-from aangan.members.schemas import IdentityUpdate
+from aangan.members.schemas import IdentityUpdate, Role
 from aangan.reports.models import ReportCategory, ReportStatus, ReportTarget
 
 Reason = Annotated[str, Field(max_length=500), MULTILINE]
@@ -18,18 +18,23 @@ class AdminMemberUpdate(IdentityUpdate):
     status: MemberStatus = OMITTED
     reason: Reason | None = OMITTED
     phone: MobilePhone = OMITTED
+    roles: Annotated[list[Role], Field(max_length=3)] = OMITTED
+    rep_facility_ids: Annotated[list[Id], Field(max_length=200)] = OMITTED
     # An administrator can remove a member's photo, and cannot set one.
     photo_url: None = OMITTED
 
 
 class AdminMemberRequest(SearchRequest):
     status: MemberStatus | None = None
+    has_role: bool = False
 
 
 class AdminSummary(ApiModel):
     member_count: int
     applicant_count: int
     open_report_count: int
+    administrator_count: int
+    representative_count: int
 
 
 class MemberReference(ApiModel):

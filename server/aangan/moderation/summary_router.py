@@ -3,6 +3,7 @@ from fastapi import APIRouter
 from aangan.core.records import count_records
 from aangan.core.services import AppServices
 from aangan.members.access import Administrator
+from aangan.members.administrators import IS_ACTIVE_ADMINISTRATOR
 from aangan.members.models import Member
 from aangan.members.visibility import IS_ACTIVE_MEMBER
 from aangan.moderation.member_search import IS_APPLICANT
@@ -17,6 +18,10 @@ def get_admin_summary(_viewer: Administrator, services: AppServices) -> AdminSum
     with services.database.begin_read() as session:
         return AdminSummary(
             member_count=count_records(session, Member, IS_ACTIVE_MEMBER),
+            administrator_count=count_records(session, Member, IS_ACTIVE_ADMINISTRATOR),
+            representative_count=count_records(
+                session, Member, IS_ACTIVE_MEMBER, Member.is_representative
+            ),
             applicant_count=count_records(session, Member, IS_APPLICANT),
             open_report_count=count_records(session, Report, Report.status == ReportStatus.OPEN),
         )

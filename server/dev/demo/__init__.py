@@ -7,6 +7,7 @@ from aangan.core.records import count_records
 from aangan.core.services import Services
 from dev.demo.chat import create_conversations
 from dev.demo.context import DemoContext
+from dev.demo.facilities import create_facilities
 from dev.demo.members import create_members
 from dev.demo.news import create_posts
 
@@ -19,4 +20,5 @@ def load_demo_data(services: Services) -> None:
         context = DemoContext(session, services.settings.media_directory, Random(7))
         create_members(context)
         create_posts(context)
+        create_facilities(context)
         create_conversations(context)

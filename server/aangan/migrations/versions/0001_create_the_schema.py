@@ -62,6 +62,10 @@ def upgrade() -> None:
                 "post_created",
                 "post_updated",
                 "post_deleted",
+                "roles_changed",
+                "facility_created",
+                "facility_updated",
+                "facility_deleted",
                 name="auditaction",
                 native_enum=False,
                 length=40,
@@ -133,7 +137,13 @@ def upgrade() -> None:
         sa.Column(
             "purpose",
             sa.Enum(
-                "profile", "post", "message", name="photopurpose", native_enum=False, length=40
+                "profile",
+                "post",
+                "facility",
+                "message",
+                name="photopurpose",
+                native_enum=False,
+                length=40,
             ),
             nullable=True,
         ),
@@ -289,6 +299,51 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_conversations_initiator_id"), ["initiator_id"], unique=False
         )
+
+    op.create_table(
+        "facilities",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("client_id", sa.String(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "hall",
+                "hostel",
+                "temple",
+                "other",
+                name="facilitytype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("sort_name", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("geohash", sa.String(), nullable=False),
+        sa.Column("amenities", sa.JSON(), nullable=False),
+        sa.Column("contact_phone", sa.String(), nullable=False),
+        sa.Column("updated_by", sa.Integer(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("city", sa.String(), nullable=False),
+        sa.Column("state", sa.String(), nullable=False),
+        sa.Column("city_key", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["updated_by"],
+            ["members.id"],
+            name=op.f("fk_facilities_updated_by"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_facilities")),
+        sa.UniqueConstraint("client_id", name=op.f("uq_facilities_client_id")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("facilities", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_facilities_sort_name"), ["sort_name"], unique=False)
+        batch_op.create_index(batch_op.f("ix_facilities_updated_by"), ["updated_by"], unique=False)
 
     op.create_table(
         "member_search_terms",
@@ -487,6 +542,33 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_reports_subject_id"), ["subject_id"], unique=False)
 
     op.create_table(
+        "committee_members",
+        sa.Column("facility_id", sa.Integer(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "president",
+                "secretary",
+                "treasurer",
+                "member",
+                name="committeerole",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["facility_id"],
+            ["facilities.id"],
+            name=op.f("fk_committee_members_facility_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("facility_id", "order", name=op.f("pk_committee_members")),
+    )
+    op.create_table(
         "deliveries",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("notification_id", sa.Integer(), nullable=False),
@@ -520,6 +602,95 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             batch_op.f("ix_deliveries_recipient_id"), ["recipient_id"], unique=False
+        )
+
+    op.create_table(
+        "facility_assignments",
+        sa.Column("member_id", sa.Integer(), nullable=False),
+        sa.Column("facility_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["facility_id"],
+            ["facilities.id"],
+            name=op.f("fk_facility_assignments_facility_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_facility_assignments_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "facility_id", name=op.f("pk_facility_assignments")),
+    )
+    with op.batch_alter_table("facility_assignments", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_facility_assignments_facility_id"), ["facility_id"], unique=False
+        )
+
+    op.create_table(
+        "facility_photos",
+        sa.Column("record_id", sa.Integer(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("photo_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_facility_photos_photo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["record_id"],
+            ["facilities.id"],
+            name=op.f("fk_facility_photos_record_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("record_id", "position", name=op.f("pk_facility_photos")),
+    )
+    with op.batch_alter_table("facility_photos", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_facility_photos_photo_id"), ["photo_id"], unique=False)
+
+    op.create_table(
+        "facility_posts",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("facility_id", sa.Integer(), nullable=False),
+        sa.Column("client_id", sa.String(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("event", "announcement", name="facilitypostkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("event_date", sa.DateTime(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["facility_id"],
+            ["facilities.id"],
+            name=op.f("fk_facility_posts_facility_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_facility_posts")),
+        sa.UniqueConstraint(
+            "facility_id", "client_id", name=op.f("uq_facility_posts_facility_id_client_id")
+        ),
+        sqlite_autoincrement=True,
+    )
+    op.create_table(
+        "facility_search_terms",
+        sa.Column("term", sa.String(), nullable=False),
+        sa.Column("sort_key", sa.String(), nullable=False),
+        sa.Column("document_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["facilities.id"],
+            name=op.f("fk_facility_search_terms_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "term", "sort_key", "document_id", name=op.f("pk_facility_search_terms")
+        ),
+        sqlite_with_rowid=False,
+    )
+    with op.batch_alter_table("facility_search_terms", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_facility_search_terms_document_id"), ["document_id"], unique=False
         )
 
     op.create_table(

@@ -1,0 +1,1 @@
+"""Halls, hostels and temples, with their committees and posts."""
