@@ -15,6 +15,7 @@ function ProfileForm({ profile }) {
   const form = useEditorForm({
     draftName: 'profile',
     schema: profileSchema,
+    record: profile,
     defaultValues: createProfileValues(profile),
     onSubmit: updateProfile.mutateAsync,
   });

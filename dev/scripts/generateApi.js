@@ -24,7 +24,7 @@ function mapToNonEmpty(object, mapValue) {
 
 function extractFieldConstraints(property) {
   return Object.fromEntries(
-    Object.entries({ ...property.anyOf?.[0], ...property })
+    Object.entries({ ...property.items, ...property.anyOf?.[0], ...property })
       .filter(([keyword]) => CONSTRAINT_KEYWORDS.includes(keyword))
       .map(([keyword, value]) => [keyword.replace('x-', ''), value]),
   );

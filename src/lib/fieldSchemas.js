@@ -43,3 +43,8 @@ export const photoSchema = z
 export function createPhotoValue(url) {
   return url ? { url } : null;
 }
+
+export const albumSchema = z
+  .array(z.any())
+  .refine((photos) => photos.every(({ url }) => url), 'photo_pending')
+  .transform((photos) => photos.map(({ url }) => url));

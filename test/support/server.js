@@ -6,6 +6,8 @@ import http from 'node:http';
 import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+
+import { uploadFileWithFetch } from '../../dev/browser/browserFiles';
 import { signInCaller } from '../../dev/scripts/httpCaller';
 import {
   findFreePort,
@@ -13,6 +15,7 @@ import {
   SERVER_DIRECTORY,
   startService,
 } from '../../dev/scripts/processes';
+import { PHOTO_URI } from './fakeAdapters';
 
 const DEFAULT_PROFILE = {
   name: 'Anil Agrawal',
@@ -104,6 +107,30 @@ class TestServer {
       category: 'cultural',
       ...fields,
     });
+  }
+
+  addFacility(fields) {
+    return this.administrator.sendRequest('POST', '/facilities', {
+      type: 'hall',
+      name: 'Samaj Bhawan',
+      address: 'Sector 2',
+      city: 'Jaipur',
+      state: 'IN-RJ',
+      lat: 26.9636,
+      lng: 75.7811,
+      contactPhone: '9000000020',
+      ...fields,
+    });
+  }
+
+  async uploadPhoto({ token }) {
+    const { body } = await uploadFileWithFetch({
+      url: `${this.apiUrl}/media`,
+      file: { uri: PHOTO_URI },
+      headers: { Authorization: `Bearer ${token}` },
+      onProgress() {},
+    });
+    return JSON.parse(body).url;
   }
 
   updateMember(member, body) {

@@ -1,45 +1,31 @@
 import { router } from 'expo-router';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import UsersIcon from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipScroller } from '../../../src/components/ui/Chip';
+import { Chip } from '../../../src/components/ui/Chip';
 import { PagedList } from '../../../src/components/ui/PagedList';
 import { Screen } from '../../../src/components/ui/Screen';
 import { ScreenHeader } from '../../../src/components/ui/ScreenHeader';
-import { SearchField } from '../../../src/components/ui/SearchField';
+import { SearchToolbar } from '../../../src/components/ui/SearchToolbar';
 import { NoResultsMessage } from '../../../src/components/ui/StatusMessage';
 import { StateFilterChip } from '../../../src/features/gazetteer/components/StateSheet';
 import { GotraFilterChip } from '../../../src/features/gotras/components/GotraSheet';
 import { useMemberCount, useMembers } from '../../../src/features/members/api';
 import { renderMemberRow } from '../../../src/features/members/components/MemberRow';
-import { useSearchText } from '../../../src/lib/useSearchText';
+import { useListFilters } from '../../../src/lib/useListFilters';
 
 export default function DirectoryScreen() {
   const { t } = useTranslation();
-  const search = useSearchText();
-  const [state, setState] = useState(null);
-  const [gotra, setGotra] = useState(null);
-  const members = useMembers({ q: search.query, state: state?.code, gotra });
-  const memberCount = useMemberCount();
-
-  function clearFilters() {
-    search.setText('');
-    setState(null);
-    setGotra(null);
-  }
-
+  const { search, values, bindFilter, clearFilters } = useListFilters();
+  const members = useMembers({ q: search.query, state: values.state?.code, gotra: values.gotra });
+  const count = useMemberCount();
   return (
     <Screen
       header={
         <ScreenHeader
           icon={UsersIcon}
-          overline={
-            memberCount
-              ? t('directory.memberCount', { count: memberCount })
-              : t('directory.members')
-          }
+          overline={t(count ? 'directory.memberCount' : 'directory.members', { count })}
           title={t('directory.title')}
         >
           <Chip
@@ -51,13 +37,10 @@ export default function DirectoryScreen() {
         </ScreenHeader>
       }
       toolbar={
-        <>
-          <SearchField search={search} placeholder={t('directory.searchPlaceholder')} />
-          <ChipScroller>
-            <StateFilterChip value={state} onChange={setState} />
-            <GotraFilterChip value={gotra} onChange={setGotra} />
-          </ChipScroller>
-        </>
+        <SearchToolbar search={search} placeholder={t('directory.searchPlaceholder')}>
+          <StateFilterChip {...bindFilter('state')} />
+          <GotraFilterChip {...bindFilter('gotra')} />
+        </SearchToolbar>
       }
     >
       <PagedList

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import GitMergeIcon from 'lucide-react-native/icons/git-merge';
+import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
 import UserSearchIcon from 'lucide-react-native/icons/user-search';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { ScrollContent } from '../../../src/components/ui/Screen';
 import { useRefreshControl } from '../../../src/components/ui/useRefreshControl';
 import { useAdminSummary } from '../../../src/features/moderation/api';
 import { QueueTile } from '../../../src/features/moderation/components/QueueTile';
+import { joinDetails } from '../../../src/lib/text';
 
 export default function AdminPanelScreen() {
   const { t } = useTranslation();
@@ -41,6 +43,15 @@ export default function AdminPanelScreen() {
                 title={t('directory.find')}
                 subtitle={t('admin.findHint')}
                 onPress={() => router.push('/admin/members')}
+              />
+              <ListRow
+                icon={KeyRoundIcon}
+                title={t('roles.title')}
+                subtitle={joinDetails(
+                  t('roles.adminCount', { count: counts.administratorCount }),
+                  t('roles.repCount', { count: counts.representativeCount }),
+                )}
+                onPress={() => router.push('/admin/roles')}
               />
             </RowGroup>
           </Section>

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '../../lib/navigation';
@@ -9,8 +9,12 @@ import { useConfirmation } from '../ui/ConfirmationProvider';
 import { useFormDraft } from './useFormDraft';
 import { useValidatedForm } from './useValidatedForm';
 
-/** The form of an editor screen: it keeps a draft, confirms discarding and leaves after a save. */
+/**
+ * The form of an editor screen: it keeps a draft, confirms discarding and leaves after a save.
+ * Until it is edited, it follows changes of `record`, which may start as an outdated cached copy.
+ */
 export function useEditorForm({
+  record,
   draftName,
   successMessage,
   onSaved = navigateBack,
@@ -22,6 +26,12 @@ export function useEditorForm({
   const form = useValidatedForm(formOptions);
   const { isDirty, isSubmitSuccessful } = form.formState;
   useFormDraft(form, draftName);
+
+  const initialRecordRef = useRef(record);
+  const followRecord = useEffectEvent(() => isDirty || form.reset(formOptions.defaultValues));
+  useEffect(() => {
+    if (record !== initialRecordRef.current) followRecord();
+  }, [record]);
 
   usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
     const isConfirmed = await requestConfirmation({

@@ -7,7 +7,9 @@ export function formatCity({ city, cityNames }) {
 
 export function formatPlace(place) {
   if (!place.city) return undefined;
-  return [...new Set([formatCity(place), localizeName(place.stateNames)])].join(', ');
+  return [...new Set([formatCity(place), localizeName(place.stateNames)])]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export function extractPlace({ city, cityNames, state, stateNames }) {

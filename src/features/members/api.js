@@ -34,8 +34,9 @@ export function useOwnProfile({ isPolling = false } = {}) {
   });
 }
 
-export function useHasRole(role) {
-  return useOwnProfile().data?.roles.includes(role) ?? false;
+/** True if the member has any of `roles`. */
+export function useHasRole(...roles) {
+  return useOwnProfile().data?.roles.some((role) => roles.includes(role)) ?? false;
 }
 
 function useProfileMutation(sendRequest, options) {

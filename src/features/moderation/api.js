@@ -18,7 +18,8 @@ export function useApplicants() {
 export function useMemberProfile(memberId) {
   return useApiQuery('/admin/members/{member_id}', {
     pathParams: { member_id: memberId },
-    staleTime: 0,
+    // Editors start from this data, so an outdated copy must not be kept.
+    gcTime: 0,
   });
 }
 

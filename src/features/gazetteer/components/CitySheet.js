@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '../../../components/form/PickerField';
+import { FilterChip } from '../../../components/ui/FilterChip';
 import { ModalSheet } from '../../../components/ui/ModalSheet';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SuggestionList } from '../../../components/ui/SuggestionList';
@@ -13,7 +14,7 @@ import { formatCity, formatPlace } from '../places';
 import { StateList } from './StateSheet';
 
 /** Chooses a listed city, or takes a typed village and then its state. */
-export function CitySheet({ onChange, onClose }) {
+export function CitySheet({ requiresState = true, onChange, onClose }) {
   const { t } = useTranslation();
   const search = useSearchText();
   const suggestions = useCitySuggestions(search.query);
@@ -51,7 +52,7 @@ export function CitySheet({ onChange, onClose }) {
               subtitle: localizeName(place.stateNames),
             })}
             onSelect={selectPlace}
-            onSelectText={setUnlistedCity}
+            onSelectText={requiresState ? setUnlistedCity : (city) => selectPlace({ city })}
           />
         </>
       )}
@@ -71,6 +72,20 @@ export function PlaceField({ control, hint }) {
       icon={SearchIcon}
       formatValue={formatPlace}
       renderPicker={(pickerProps) => <CitySheet {...pickerProps} />}
+    />
+  );
+}
+
+export function CityFilterChip({ value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <FilterChip
+      label={t('profile.city')}
+      selectedLabel={value && formatCity(value)}
+      onClear={() => onChange(null)}
+      renderSheet={(onClose) => (
+        <CitySheet requiresState={false} onChange={onChange} onClose={onClose} />
+      )}
     />
   );
 }

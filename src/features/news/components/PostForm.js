@@ -41,6 +41,7 @@ export function PostForm({ post }) {
   const form = useEditorForm({
     draftName: `post:${post?.id}`,
     schema: postSchema,
+    record: post,
     defaultValues: createPostValues(post),
     successMessage: post ? undefined : t('news.published'),
     onSubmit: savePost.mutateAsync,

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import UserXIcon from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +44,7 @@ function ManagedMemberContent({ profile }) {
     'admin.removal',
     navigateBack,
   );
-  const basePath = `/admin/members/${profile.id}`;
+
   return (
     <ScrollContent footer={<StatusActions profile={profile} />}>
       <ProfileOverview profile={profile} subtitle={t(`statuses.${profile.status}`)}>
@@ -54,7 +55,13 @@ function ManagedMemberContent({ profile }) {
           requiresNetwork
           icon={PencilIcon}
           title={t('admin.correct')}
-          onPress={() => router.push(`${basePath}/edit`)}
+          onPress={() => router.push(`/admin/members/${profile.id}/edit`)}
+        />
+        <ListRow
+          requiresNetwork
+          icon={KeyRoundIcon}
+          title={t('roles.title')}
+          onPress={() => router.push(`/admin/roles/${profile.id}`)}
         />
         <ListRow
           requiresNetwork

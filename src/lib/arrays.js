@@ -1,0 +1,8 @@
+export function toggleItem(items, item) {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
+export function moveItem(items, fromIndex, toIndex) {
+  const otherItems = items.filter((_, index) => index !== fromIndex);
+  return [...otherItems.slice(0, toIndex), items[fromIndex], ...otherItems.slice(toIndex)];
+}
