@@ -15,6 +15,7 @@ from aangan.core.errors import ErrorResponse
 from aangan.facilities.post_router import router as facility_post_router
 from aangan.facilities.router import router as facility_router
 from aangan.gazetteer.router import router as gazetteer_router
+from aangan.matrimony.router import router as matrimony_router
 from aangan.members.access import require_account
 from aangan.members.router import router as member_router
 from aangan.moderation.audit_router import router as audit_router
@@ -27,9 +28,12 @@ from aangan.nearby.router import router as nearby_router
 from aangan.news.router import router as news_router
 from aangan.notifications.router import router as notification_router
 from aangan.photos.router import router as photo_router
+from aangan.professionals.router import router as professional_router
 
 ROUTERS = (
     association_router,
+    matrimony_router,
+    professional_router,
     facility_post_router,
     facility_router,
     deletion_router,

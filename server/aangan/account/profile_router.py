@@ -6,6 +6,7 @@ from aangan.members.access import SignedInAccount
 from aangan.members.schemas import OwnProfile, ProfileCreate, ProfileUpdate
 from aangan.notifications.kinds import NotificationKind
 from aangan.notifications.service import notify_administrators
+from aangan.professionals.service import index_professional
 
 router = APIRouter(prefix="/me", tags=["account"])
 
@@ -32,6 +33,8 @@ def update_profile(
 ) -> OwnProfile:
     with services.database.begin_write() as session:
         is_resubmission = profile_updates.update_profile(session, viewer.id, body)
+        if body.name:
+            index_professional(session, viewer.id)
         if is_resubmission:
             notify_administrators(session, NotificationKind.APPLICATION_RECEIVED)
         return profiles.get_own_profile(session, viewer.id)

@@ -26,6 +26,8 @@ class AuditAction(StrEnum):
     FACILITY_CREATED = auto()
     FACILITY_UPDATED = auto()
     FACILITY_DELETED = auto()
+    PROFILE_TAKEN_DOWN = auto()
+    PROFILE_RESTORED = auto()
 
 
 class AuditEntry(Base):

@@ -1,5 +1,6 @@
 """Current time, the date in India and age."""
 
+import calendar
 from datetime import UTC, date, datetime, timedelta, timezone
 
 INDIA_TIME_ZONE = timezone(timedelta(hours=5, minutes=30))
@@ -26,3 +27,10 @@ def get_end_of_day_in_india(timestamp: datetime) -> datetime:
         .replace(hour=23, minute=59, second=59, microsecond=0)
         .astimezone(UTC)
     )
+
+
+def get_latest_dob(age: int) -> date:
+    """Return the last date of birth for which `calculate_age` is at least `age`."""
+    today = get_date_in_india()
+    year = today.year - age
+    return date(year, today.month, min(today.day, calendar.monthrange(year, today.month)[1]))

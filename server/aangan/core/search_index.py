@@ -35,7 +35,6 @@ class SearchIndex:
         self, session: Session, document_id: int, sort_key: str, terms: Iterable[str]
     ) -> None:
         session.execute(delete(self.table).where(self.table.c.document_id == document_id))
-        session.execute(
-            insert(self.table),
-            [{"term": term, "sort_key": sort_key, "document_id": document_id} for term in terms],
-        )
+        rows = [{"term": term, "sort_key": sort_key, "document_id": document_id} for term in terms]
+        if rows:
+            session.execute(insert(self.table), rows)

@@ -71,5 +71,5 @@ def get_place_fields(row: PlaceRow) -> dict[str, Any]:
         "city": row.city,
         "city_names": city.names if city else None,
         "state": row.state,
-        "state_names": get_state_names()[row.state],
+        "state_names": get_state_names().get(row.state),
     }

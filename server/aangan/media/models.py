@@ -10,6 +10,7 @@ from aangan.core.models import Base, CreationTime
 class PhotoPurpose(StrEnum):
     PROFILE = auto()
     POST = auto()
+    MATRIMONY = auto()
     FACILITY = auto()
     MESSAGE = auto()
 

@@ -7,6 +7,8 @@ from sqlalchemy.orm import Session
 
 from aangan.chat.models import Message, Participant
 from aangan.core.errors import NotFoundError
+from aangan.matrimony.visibility import fetch_viewable_row
+from aangan.media.albums import get_album_photo_ids
 from aangan.members.visibility import get_approved_member
 from aangan.reports.models import ReportTarget
 
@@ -31,7 +33,14 @@ def copy_message(session: Session, reporter_id: int, message_id: int) -> Evidenc
     return Evidence(message.sender_id, message.text or "", [message.photo_id])
 
 
+def copy_matrimony_profile(session: Session, reporter_id: int, profile_id: int) -> Evidence:
+    row = fetch_viewable_row(session, reporter_id, profile_id)
+    texts = [row.name, row.education, row.profession, row.city, row.family_details, row.preferences]
+    return Evidence(row.owner_id, "\n".join(filter(None, texts)), get_album_photo_ids(row))
+
+
 EVIDENCE_COPIERS: dict[ReportTarget, Callable[[Session, int, int], Evidence]] = {
     ReportTarget.USER: copy_member,
     ReportTarget.MESSAGE: copy_message,
+    ReportTarget.PROFILE: copy_matrimony_profile,
 }

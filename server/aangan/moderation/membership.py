@@ -18,6 +18,7 @@ from aangan.moderation.roles import change_roles
 from aangan.moderation.schemas import AdminMemberUpdate
 from aangan.notifications.kinds import NotificationKind
 from aangan.notifications.service import notify_member
+from aangan.professionals.service import index_professional
 
 STATUS_TRANSITIONS = {
     (MemberStatus.PENDING, MemberStatus.ACTIVE): AuditAction.MEMBER_APPROVED,
@@ -64,6 +65,7 @@ def update_member(
     if changes.keys() & {*Identity.model_fields, "photo_url"}:
         apply_identity(session, member, changes)
         index_member(session, member)
+        index_professional(session, member.id)
         if "photo_url" in changes:
             member.photo_id = None
         record_action(session, AuditAction.MEMBER_CORRECTED, actor_id, member.id)

@@ -11,6 +11,7 @@ from aangan.core.rate_limits import RateLimit, check_row_limit
 from aangan.core.records import get_record, set_attributes
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
+from aangan.matrimony.models import MatrimonyProfile
 from aangan.media.service import format_photo_url
 from aangan.members.access import ActiveMember, Administrator
 from aangan.members.errors import StatusConflictError
@@ -18,6 +19,7 @@ from aangan.members.models import Member
 from aangan.members.profiles import select_member_name
 from aangan.moderation.evidence import EVIDENCE_COPIERS
 from aangan.moderation.schemas import (
+    ProfileTakedown,
     ReportClosure,
     ReportCreate,
     ReportItem,
@@ -26,12 +28,15 @@ from aangan.moderation.schemas import (
 )
 from aangan.notifications.kinds import NotificationKind
 from aangan.notifications.service import notify_administrators
-from aangan.reports.models import Report, ReportPhoto, ReportStatus
+from aangan.reports.models import Report, ReportPhoto, ReportStatus, ReportTarget
 
 REPORT_LIMIT = RateLimit("reports per member per day", 20, timedelta(days=1))
 REPORT_QUERY = KeysetQuery(
     select(
         Report.__table__,
+        select(MatrimonyProfile.is_taken_down)
+        .where(Report.target_type == ReportTarget.PROFILE, MatrimonyProfile.id == Report.target_id)
+        .label("is_taken_down"),
         select_member_name(Report.reporter_id).label("reporter_name"),
         select_member_name(Report.subject_id).label("subject_name"),
         select(Member.status).where(Member.id == Report.subject_id).label("subject_status"),
@@ -93,3 +98,16 @@ def close_report(
         set_attributes(report, dict(body))
         record_action(session, AuditAction.REPORT_CLOSED, viewer.id, report.subject_id)
         return ReportReceipt(id=report.id, status=report.status)
+
+
+@router.patch("/admin/matrimony-profiles/{profile_id}", status_code=204)
+def set_profile_takedown(
+    profile_id: Id, body: ProfileTakedown, viewer: Administrator, services: AppServices
+) -> None:
+    with services.database.begin_write() as session:
+        get_record(session, MatrimonyProfile, profile_id).is_taken_down = body.is_taken_down
+        action = (
+            AuditAction.PROFILE_TAKEN_DOWN if body.is_taken_down else AuditAction.PROFILE_RESTORED
+        )
+        # The entry omits the owner, or a takedown would reveal who manages any profile.
+        record_action(session, action, viewer.id)

@@ -69,10 +69,16 @@ class ReportItem(ReportCreate, ReportReceipt):
     subject_id: Id | None
     subject_name: str | None
     subject_status: MemberStatus | None
+    # Null unless the target is a matrimony profile that still exists.
+    is_taken_down: bool | None
     content: str
     photo_urls: list[str]
     note: str | None
     created_at: datetime
+
+
+class ProfileTakedown(ApiModel):
+    is_taken_down: bool
 
 
 class AuditItem(ApiModel):

@@ -10,6 +10,8 @@ class NotificationKind(StrEnum):
     APPLICATION_RECEIVED = auto()
     REPORT_RECEIVED = auto()
     MESSAGE_RECEIVED = auto()
+    INTEREST_RECEIVED = auto()
+    INTEREST_ACCEPTED = auto()
 
 
 class Template(NamedTuple):
@@ -19,6 +21,14 @@ class Template(NamedTuple):
 
 
 TEMPLATES = {
+    NotificationKind.INTEREST_RECEIVED: Template(
+        "/matrimony?section=interests",
+        "A family has sent an interest",
+        "एक परिवार ने रिश्ते का प्रस्ताव भेजा है",
+    ),
+    NotificationKind.INTEREST_ACCEPTED: Template(
+        "/matrimony?section=interests", "Your interest was accepted", "आपका प्रस्ताव स्वीकार हुआ है"
+    ),
     NotificationKind.MESSAGE_RECEIVED: Template(
         "/conversations/{target_id}", "New message", "नया संदेश"
     ),

@@ -12,6 +12,7 @@ from aangan.core.records import has_record
 from aangan.core.schemas import ApiModel
 from aangan.core.services import AppServices
 from aangan.facilities import service as facility_service
+from aangan.matrimony import visibility as matrimony_visibility
 from aangan.media.images import PhotoSize, encode_photo_sizes
 from aangan.media.models import Photo, PhotoPurpose
 from aangan.media.service import format_photo_url
@@ -26,6 +27,7 @@ APPLICANT_UPLOAD_LIMIT = RateLimit("uploads per applicant per hour", 20, timedel
 ACCESS_RULES: dict[PhotoPurpose, Callable[[Session, Viewer, str], bool]] = {
     PhotoPurpose.PROFILE: member_visibility.can_view_photo,
     PhotoPurpose.POST: news_service.can_view_photo,
+    PhotoPurpose.MATRIMONY: matrimony_visibility.can_view_photo,
     PhotoPurpose.FACILITY: facility_service.can_view_photo,
     PhotoPurpose.MESSAGE: chat_messages.can_view_photo,
 }

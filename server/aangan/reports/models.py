@@ -12,6 +12,7 @@ from aangan.members.models import Member
 class ReportTarget(StrEnum):
     USER = auto()
     MESSAGE = auto()
+    PROFILE = auto()
 
 
 class ReportCategory(StrEnum):

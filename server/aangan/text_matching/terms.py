@@ -108,3 +108,12 @@ def build_match_levels(
     initial_groups = [(compute_word_terms(name[0]).typed,) for name in given_names]
     levels[-1].append((*initial_groups, (compute_word_terms(surname).folded,)))
     return levels
+
+
+def compute_prose_terms(texts: Iterable[str]) -> set[str]:
+    """A smaller set than `compute_document_terms`, for texts of many words."""
+    prose_terms: set[str] = set()
+    for word in {word for text in texts for word in split_words(text)}:
+        terms = compute_word_terms(word)
+        prose_terms.update((terms.typed, terms.folded), list_prefixes(terms.folded_prefix)[2:])
+    return prose_terms

@@ -8,8 +8,10 @@ from aangan.core.services import Services
 from dev.demo.chat import create_conversations
 from dev.demo.context import DemoContext
 from dev.demo.facilities import create_facilities
+from dev.demo.matrimony import create_matrimony_profiles
 from dev.demo.members import create_members
 from dev.demo.news import create_posts
+from dev.demo.professionals import create_professionals
 
 
 def load_demo_data(services: Services) -> None:
@@ -20,5 +22,7 @@ def load_demo_data(services: Services) -> None:
         context = DemoContext(session, services.settings.media_directory, Random(7))
         create_members(context)
         create_posts(context)
-        create_facilities(context)
         create_conversations(context)
+        create_professionals(context)
+        create_matrimony_profiles(context)
+        create_facilities(context)

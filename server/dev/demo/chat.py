@@ -25,7 +25,7 @@ CAREER_TEXTS = [
 HOSTEL_TEXTS = [
     "नमस्ते जी। कोटा के छात्रावास में अभी कमरा मिल सकता है?",
     "जी, दो कमरे खाली हैं।",
-    "बहुत धन्यवाद 🙏",
+    "बहुत धन्यवाद।",
 ]
 SPAM_TEXT = "Double your savings in 30 days. Send ₹5,000 today to join."
 

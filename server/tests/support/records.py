@@ -30,3 +30,43 @@ def add_facility_post(editor, facility, **fields):
     return parse_success(
         editor.post(f"/facilities/{facility['id']}/posts", **{**FACILITY_POST, **fields})
     )
+
+
+PROFESSIONAL = {
+    "category": "profession",
+    "title": "वकील",
+    "organisation": "High Court",
+    "city": "Mumbai",
+    "description": "Property and taxation matters.",
+    "offers": ["guidance"],
+}
+MATRIMONY_PROFILE = {
+    "createdFor": "daughter",
+    "name": "Priya",
+    "gender": "female",
+    "dob": "2000-05-17",
+    "heightCm": 163,
+    "education": "MBA, Finance",
+    "profession": "Bank officer",
+    "city": "Indore",
+    "state": "IN-MP",
+    "gotra": "Mittal",
+    "maritalStatus": "never",
+    "hasConsent": True,
+}
+
+
+def add_professional_profile(member, **fields):
+    return parse_success(member.put("/me/professional-profile", **{**PROFESSIONAL, **fields}))
+
+
+def post_matrimony_profile(owner, **fields):
+    return owner.post("/matrimony/profiles", **{**MATRIMONY_PROFILE, **fields})
+
+
+def add_matrimony_profile(owner, **fields):
+    return parse_success(post_matrimony_profile(owner, **fields))["id"]
+
+
+def post_interest(sender, from_id, to_id):
+    return sender.post("/matrimony/interests", fromProfile=from_id, toProfile=to_id)

@@ -66,6 +66,8 @@ def upgrade() -> None:
                 "facility_created",
                 "facility_updated",
                 "facility_deleted",
+                "profile_taken_down",
+                "profile_restored",
                 name="auditaction",
                 native_enum=False,
                 length=40,
@@ -139,6 +141,7 @@ def upgrade() -> None:
             sa.Enum(
                 "profile",
                 "post",
+                "matrimony",
                 "facility",
                 "message",
                 name="photopurpose",
@@ -346,6 +349,84 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_facilities_updated_by"), ["updated_by"], unique=False)
 
     op.create_table(
+        "matrimony_profiles",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("owner_id", sa.Integer(), nullable=False),
+        sa.Column("client_id", sa.String(), nullable=True),
+        sa.Column("sort_key", sa.String(), nullable=False),
+        sa.Column(
+            "created_for",
+            sa.Enum(
+                "self",
+                "son",
+                "daughter",
+                "sibling",
+                "relative",
+                name="createdfor",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column(
+            "gender",
+            sa.Enum("female", "male", "other", name="gender", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("dob", sa.Date(), nullable=False),
+        sa.Column("height_cm", sa.Integer(), nullable=False),
+        sa.Column(
+            "marital_status",
+            sa.Enum(
+                "never", "divorced", "widowed", name="maritalstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("visible", sa.Boolean(), nullable=False),
+        sa.Column("is_taken_down", sa.Boolean(), nullable=False),
+        sa.Column("education", sa.String(), nullable=False),
+        sa.Column("education_keys", sa.String(), nullable=False),
+        sa.Column("profession", sa.String(), nullable=False),
+        sa.Column("profession_keys", sa.String(), nullable=False),
+        sa.Column("family_details", sa.String(), nullable=False),
+        sa.Column("preferences", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("city", sa.String(), nullable=False),
+        sa.Column("state", sa.String(), nullable=False),
+        sa.Column("city_key", sa.String(), nullable=False),
+        sa.Column("gotra", sa.String(), nullable=False),
+        sa.Column("gotra_id", sa.Integer(), nullable=False),
+        sa.Column("gotra_spelling_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gotra_id", "gotra_spelling_id"],
+            ["gotra_spellings.gotra_id", "gotra_spellings.id"],
+            name=op.f("fk_matrimony_profiles_gotra_id_gotra_spelling_id"),
+            onupdate="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["members.id"],
+            name=op.f("fk_matrimony_profiles_owner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matrimony_profiles")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("matrimony_profiles", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_matrimony_profiles_gotra_spelling_id"),
+            ["gotra_spelling_id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_matrimony_profiles_owner_id"), ["owner_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_matrimony_profiles_sort_key"), ["sort_key"], unique=False
+        )
+
+    op.create_table(
         "member_search_terms",
         sa.Column("term", sa.String(), nullable=False),
         sa.Column("sort_key", sa.String(), nullable=False),
@@ -378,6 +459,8 @@ def upgrade() -> None:
                 "application_received",
                 "report_received",
                 "message_received",
+                "interest_received",
+                "interest_accepted",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
@@ -465,6 +548,49 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "professional_profiles",
+        sa.Column("member_id", sa.Integer(), nullable=False),
+        sa.Column("sort_name", sa.String(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "govt_job",
+                "private_job",
+                "business",
+                "profession",
+                "service",
+                name="professionalcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("organisation", sa.String(), nullable=True),
+        sa.Column("city", sa.String(), nullable=False),
+        sa.Column("state", sa.String(), nullable=True),
+        sa.Column("city_key", sa.String(), nullable=False),
+        sa.Column("offers", sa.JSON(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_professional_profiles_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_professional_profiles")),
+    )
+    with op.batch_alter_table("professional_profiles", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_professional_profiles_city_key_sort_name"),
+            ["city_key", "sort_name"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_professional_profiles_sort_name"), ["sort_name"], unique=False
+        )
+
+    op.create_table(
         "push_registrations",
         sa.Column("device_id", sa.Integer(), nullable=False),
         sa.Column("member_id", sa.Integer(), nullable=False),
@@ -497,7 +623,9 @@ def upgrade() -> None:
         sa.Column("subject_id", sa.Integer(), nullable=True),
         sa.Column(
             "target_type",
-            sa.Enum("user", "message", name="reporttarget", native_enum=False, length=40),
+            sa.Enum(
+                "user", "message", "profile", name="reporttarget", native_enum=False, length=40
+            ),
             nullable=False,
         ),
         sa.Column("target_id", sa.Integer(), nullable=False),
@@ -694,6 +822,99 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "interests",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("from_profile_id", sa.Integer(), nullable=False),
+        sa.Column("to_profile_id", sa.Integer(), nullable=False),
+        sa.Column("pair_key", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "sent",
+                "accepted",
+                "declined",
+                "withdrawn",
+                name="intereststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_delivered", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("decided_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["from_profile_id"],
+            ["matrimony_profiles.id"],
+            name=op.f("fk_interests_from_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_profile_id"],
+            ["matrimony_profiles.id"],
+            name=op.f("fk_interests_to_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_interests")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("interests", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_interests_from_profile_id"), ["from_profile_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_interests_pair_key"),
+            ["pair_key"],
+            unique=True,
+            sqlite_where=sa.text("status = 'sent'"),
+        )
+        batch_op.create_index(
+            batch_op.f("ix_interests_to_profile_id"), ["to_profile_id"], unique=False
+        )
+
+    op.create_table(
+        "matrimony_photos",
+        sa.Column("record_id", sa.Integer(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("photo_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_matrimony_photos_photo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["record_id"],
+            ["matrimony_profiles.id"],
+            name=op.f("fk_matrimony_photos_record_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("record_id", "position", name=op.f("pk_matrimony_photos")),
+    )
+    with op.batch_alter_table("matrimony_photos", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_matrimony_photos_photo_id"), ["photo_id"], unique=False
+        )
+
+    op.create_table(
+        "matrimony_search_terms",
+        sa.Column("term", sa.String(), nullable=False),
+        sa.Column("sort_key", sa.String(), nullable=False),
+        sa.Column("document_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["matrimony_profiles.id"],
+            name=op.f("fk_matrimony_search_terms_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "term", "sort_key", "document_id", name=op.f("pk_matrimony_search_terms")
+        ),
+        sqlite_with_rowid=False,
+    )
+    with op.batch_alter_table("matrimony_search_terms", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_matrimony_search_terms_document_id"), ["document_id"], unique=False
+        )
+
+    op.create_table(
         "messages",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("conversation_id", sa.Integer(), nullable=False),
@@ -757,6 +978,27 @@ def upgrade() -> None:
             batch_op.f("ix_participants_member_id_last_activity_at_conversation_id"),
             ["member_id", "last_activity_at", "conversation_id"],
             unique=False,
+        )
+
+    op.create_table(
+        "professional_search_terms",
+        sa.Column("term", sa.String(), nullable=False),
+        sa.Column("sort_key", sa.String(), nullable=False),
+        sa.Column("document_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["professional_profiles.member_id"],
+            name=op.f("fk_professional_search_terms_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "term", "sort_key", "document_id", name=op.f("pk_professional_search_terms")
+        ),
+        sqlite_with_rowid=False,
+    )
+    with op.batch_alter_table("professional_search_terms", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_professional_search_terms_document_id"), ["document_id"], unique=False
         )
 
     op.create_table(

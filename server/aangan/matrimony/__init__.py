@@ -1,0 +1,1 @@
+"""Matrimony profiles, search and interests."""
