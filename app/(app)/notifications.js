@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import BellIcon from 'lucide-react-native/icons/bell';
+import FlagIcon from 'lucide-react-native/icons/flag';
+import HeartHandshakeIcon from 'lucide-react-native/icons/heart-handshake';
 import NewspaperIcon from 'lucide-react-native/icons/newspaper';
 import PartyPopperIcon from 'lucide-react-native/icons/party-popper';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
@@ -22,6 +24,9 @@ const ICONS_BY_KIND = {
   membership_approved: PartyPopperIcon,
   post_published: NewspaperIcon,
   application_received: UserPlusIcon,
+  report_received: FlagIcon,
+  interest_received: HeartHandshakeIcon,
+  interest_accepted: HeartHandshakeIcon,
 };
 
 function renderNotification({ kind, titles, body, link, isRead, createdAt }) {

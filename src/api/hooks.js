@@ -48,12 +48,19 @@ function createQueryOptions(
   };
 }
 
-/** @param {ApiPath} path */
-export function useApiQuery(path, options = {}) {
+/**
+ * `missingCode` is an error code that means "none yet"; `data` is then null.
+ * @param {ApiPath} path
+ */
+export function useApiQuery(path, { missingCode, ...options } = {}) {
   const { api } = useSession();
   const { pathParams, query } = options;
   return useQuery({
-    queryFn: ({ signal }) => api.get(path, { pathParams, query, signal }),
+    queryFn: ({ signal }) =>
+      api.get(path, { pathParams, query, signal }).catch((error) => {
+        if (missingCode && error.code === missingCode) return null;
+        throw error;
+      }),
     ...createQueryOptions(path, options),
   });
 }

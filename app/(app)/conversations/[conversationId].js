@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../src/components/ui/AppText';
 import { Avatar } from '../../../src/components/ui/Avatar';
 import { hasUsableData, QueryBoundary } from '../../../src/components/ui/QueryBoundary';
-import { Screen } from '../../../src/components/ui/Screen';
+import { FooterBar, Screen } from '../../../src/components/ui/Screen';
 import { BackButton, HeaderBar, ScreenHeader } from '../../../src/components/ui/ScreenHeader';
 import { Touchable } from '../../../src/components/ui/Touchable';
 import { useConversation } from '../../../src/features/chat/api';
@@ -20,7 +20,6 @@ import { formatGotra } from '../../../src/features/gotras/gotraNames';
 import { openMember } from '../../../src/features/members/components/MemberRow';
 import { openReportForm, SafetyMenu } from '../../../src/features/safety/components/SafetyMenu';
 import { joinDetails } from '../../../src/lib/text';
-import tokens from '../../../src/theme/tokens.json';
 
 function ConversationHeader({ member }) {
   const { t } = useTranslation();
@@ -57,9 +56,9 @@ function ConversationContent({ conversation }) {
       style={{ flex: 1 }}
     >
       <MessageList conversation={conversation} onOpenActions={setSelectedMessage} />
-      <View className="gap-2 px-4 pt-2" style={{ paddingBottom: insets.bottom + tokens.size.gap }}>
+      <FooterBar>
         <ConversationFooter conversation={conversation} />
-      </View>
+      </FooterBar>
       {selectedMessage && (
         <MessageActionSheet
           message={selectedMessage}

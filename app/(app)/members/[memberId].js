@@ -16,6 +16,8 @@ import {
   MemberDetailRows,
   MemberHeading,
 } from '../../../src/features/members/components/MemberDetails';
+import { useProfessional } from '../../../src/features/professionals/api';
+import { WorkSection } from '../../../src/features/professionals/components/ProfessionalCards';
 import { SafetyMenu } from '../../../src/features/safety/components/SafetyMenu';
 import { callPhone } from '../../../src/lib/externalApps';
 
@@ -48,6 +50,7 @@ export default function MemberDetailScreen() {
   const { t } = useTranslation();
   const { memberId } = useLocalSearchParams();
   const memberQuery = useMember(memberId);
+  const { data: professional } = useProfessional(memberId);
   const isOwnProfile = useSession().accountId === memberId;
   return (
     <Screen
@@ -72,6 +75,7 @@ export default function MemberDetailScreen() {
             ) : (
               <ContactButtons member={member} />
             )}
+            <WorkSection professional={professional} />
             <Section title={t(isOwnProfile ? 'privacy.preview' : 'common.details')}>
               <MemberDetailRows member={member} />
             </Section>

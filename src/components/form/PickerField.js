@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../lib/useDisclosure';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { OptionSheet } from '../ui/OptionSheet';
 import { Touchable } from '../ui/Touchable';
 import { FieldContainer, getInputClassName } from './FieldContainer';
 
@@ -41,5 +42,21 @@ export function PickerField({
       </Touchable>
       {picker.isOpen && renderPicker({ value, onChange, onClose: picker.close })}
     </FieldContainer>
+  );
+}
+
+/** Chooses one of `values` in a sheet. With a `placeholder`, that text is also an option for null. */
+export function SelectField({ values, formatValue = String, ...fieldProps }) {
+  const { label, placeholder } = fieldProps;
+  const options = values.map((value) => ({ value, label: formatValue(value) }));
+  const nullOptions = placeholder ? [{ value: null, label: placeholder }] : [];
+  return (
+    <PickerField
+      formatValue={formatValue}
+      renderPicker={(pickerProps) => (
+        <OptionSheet title={label} options={[...nullOptions, ...options]} {...pickerProps} />
+      )}
+      {...fieldProps}
+    />
   );
 }

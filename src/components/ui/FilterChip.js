@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '../../lib/useDisclosure';
 import { Chip } from './Chip';
+import { OptionSheet } from './OptionSheet';
 
 /**
  * A chip that opens the sheet from `renderSheet(onClose)`. With a `selectedLabel`, it shows that
@@ -27,5 +28,18 @@ export function FilterChip({ label, selectedLabel, onClear, renderSheet }) {
       )}
       {sheet.isOpen && renderSheet(sheet.close)}
     </>
+  );
+}
+
+export function OptionFilterChip({ label, options, value, onChange }) {
+  return (
+    <FilterChip
+      label={label}
+      selectedLabel={options.find((option) => option.value === value)?.label}
+      onClear={() => onChange(null)}
+      renderSheet={(onClose) => (
+        <OptionSheet title={label} options={options} onChange={onChange} onClose={onClose} />
+      )}
+    />
   );
 }

@@ -34,10 +34,26 @@ export function RowGroup({ isInset, children }) {
   );
 }
 
-/**
- * `subtitle` is one line or an array of lines. `trailing` replaces the chevron of a pressable row.
- * `action` is a separate control beside the row.
- */
+/** `subtitle` is one line or an array of lines. */
+export function RowText({ title, titleColor, subtitle, subtitleLineCount }) {
+  return (
+    <View className="flex-1">
+      <AppText weight="semibold" color={titleColor}>
+        {title}
+      </AppText>
+      {[subtitle]
+        .flat()
+        .filter(Boolean)
+        .map((line, index) => (
+          <AppText key={index} variant="secondary" numberOfLines={subtitleLineCount}>
+            {line}
+          </AppText>
+        ))}
+    </View>
+  );
+}
+
+/** `trailing` replaces the chevron of a pressable row. `action` is a separate control beside it. */
 export function ListRow({
   icon,
   iconTone,
@@ -56,19 +72,12 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
-      <View className="flex-1">
-        <AppText weight="semibold" color={titleColor}>
-          {title}
-        </AppText>
-        {[subtitle]
-          .flat()
-          .filter(Boolean)
-          .map((line, index) => (
-            <AppText key={index} variant="secondary" numberOfLines={subtitleLineCount}>
-              {line}
-            </AppText>
-          ))}
-      </View>
+      <RowText
+        title={title}
+        titleColor={titleColor}
+        subtitle={subtitle}
+        subtitleLineCount={subtitleLineCount}
+      />
       {Boolean(value) && (
         <AppText variant="secondary" className="max-w-[40%] text-right">
           {value}

@@ -10,6 +10,7 @@ import tokens from '../../theme/tokens.json';
 import { useColors } from '../../theme/useColors';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { FooterBar } from './Screen';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const TOP_MARGIN = 24;
@@ -29,13 +30,14 @@ function Backdrop(backdropProps) {
 
 /**
  * A bottom sheet that is open while mounted. A sheet with a text input sets `isFullHeight` and has
- * the input first, where the keyboard cannot cover it.
+ * the input first, where the keyboard cannot cover it. A `footer` also needs `isFullHeight`.
  */
 export function ModalSheet({
   title,
   action,
   isFullHeight = false,
   isContentDraggable = true,
+  footer,
   onClose,
   children,
 }) {
@@ -88,6 +90,7 @@ export function ModalSheet({
           {children}
         </View>
       </BottomSheetScrollView>
+      {footer && <FooterBar>{footer}</FooterBar>}
     </BottomSheetModal>
   );
 }

@@ -53,6 +53,17 @@ export function Screen({ header, toolbar, offlineMessage, children }) {
   );
 }
 
+export function FooterBar({ children }) {
+  return (
+    <View
+      className="gap-2 bg-background px-4 pt-3"
+      style={{ paddingBottom: useSafeAreaInsets().bottom + tokens.size.gap }}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** Scrolling content, with an optional `footer` that stays above the keyboard. */
 export function ScrollContent({ footer, refreshControl, children }) {
   const insets = useSafeAreaInsets();
@@ -76,12 +87,7 @@ export function ScrollContent({ footer, refreshControl, children }) {
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            className="gap-2 bg-background px-4 pt-3"
-            style={{ paddingBottom: insets.bottom + gap }}
-          >
-            {footer}
-          </View>
+          <FooterBar>{footer}</FooterBar>
         </KeyboardStickyView>
       )}
     </>

@@ -15,19 +15,14 @@ import { i18n } from '../../i18n';
 
 const APPROVAL_POLL_INTERVAL_MS = 10_000;
 
-function convertMissingProfileToNull(error) {
-  if (error.code === 'profile_not_found') return null;
-  throw error;
-}
-
 /**
  * `data` is null until the account has a profile.
  * @returns {{data?: Schemas['OwnProfile'] | null}}
  */
 export function useOwnProfile({ isPolling = false } = {}) {
-  const { api, accountId } = useSession();
+  const { accountId } = useSession();
   return useApiQuery('/me', {
-    queryFn: ({ signal }) => api.get('/me', { signal }).catch(convertMissingProfileToNull),
+    missingCode: 'profile_not_found',
     enabled: Boolean(accountId),
     isEssential: true,
     refetchInterval: isPolling && APPROVAL_POLL_INTERVAL_MS,

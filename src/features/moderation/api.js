@@ -64,3 +64,14 @@ export function useCloseReport(reportId) {
 export function useAuditEntries() {
   return usePagedQuery('/admin/audit-entries', { staleTime: 0 });
 }
+
+export function useSetProfileTakedown(profileId) {
+  return useApiMutation(
+    (api, isTakenDown) =>
+      api.patch('/admin/matrimony-profiles/{profile_id}', {
+        pathParams: { profile_id: profileId },
+        body: { isTakenDown },
+      }),
+    { invalidatedPaths: ['/admin', '/matrimony'] },
+  );
+}

@@ -7,7 +7,7 @@ import constraints from '../../../api/constraints.json';
 import { TextPromptButton } from '../../../components/form/TextPromptButton';
 import { AppText } from '../../../components/ui/AppText';
 import { Avatar } from '../../../components/ui/Avatar';
-import { ButtonRow } from '../../../components/ui/Button';
+import { Button, ButtonRow } from '../../../components/ui/Button';
 import { ChipGroup } from '../../../components/ui/Chip';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
@@ -17,7 +17,7 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { formatElapsedTime } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
 import { openPhotoViewer } from '../../photos/components/PhotoGallery';
-import { useCloseReport } from '../api';
+import { useCloseReport, useSetProfileTakedown } from '../api';
 import { SuspendButton } from './SuspendButton';
 
 function ReportedContent({ report: { content, photoUrls } }) {
@@ -40,6 +40,20 @@ function ReportedContent({ report: { content, photoUrls } }) {
         </ChipGroup>
       )}
     </View>
+  );
+}
+
+function TakedownButton({ report: { targetId, isTakenDown } }) {
+  const { t } = useTranslation();
+  const setTakedown = useSetProfileTakedown(targetId);
+  return (
+    <Button
+      requiresNetwork
+      tone={isTakenDown ? 'muted' : 'error'}
+      label={t(isTakenDown ? 'admin.restoreProfile' : 'admin.takeDownProfile')}
+      isLoading={setTakedown.isPending}
+      onPress={() => setTakedown.mutate(!isTakenDown)}
+    />
   );
 }
 
@@ -94,6 +108,7 @@ export function ReportCard({ report }) {
           {report.reason ? `${reporterLine}: “${report.reason}”` : reporterLine}
         </AppText>
         {Boolean(report.note) && <Notice icon={CheckIcon} tone="success" message={report.note} />}
+        {report.isTakenDown !== null && <TakedownButton report={report} />}
         {report.status === 'open' && <ReportActions key={report.id} report={report} />}
       </View>
     </View>

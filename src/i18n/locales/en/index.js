@@ -5,12 +5,14 @@ import chat from './chat.json';
 import common from './common.json';
 import facilities from './facilities.json';
 import gotras from './gotras.json';
+import matrimony from './matrimony.json';
 import members from './members.json';
 import moderation from './moderation.json';
 import nearby from './nearby.json';
 import news from './news.json';
 import notifications from './notifications.json';
 import photos from './photos.json';
+import professionals from './professionals.json';
 import safety from './safety.json';
 
 export const ENGLISH_RESOURCES = [
@@ -21,11 +23,13 @@ export const ENGLISH_RESOURCES = [
   common,
   facilities,
   gotras,
+  matrimony,
   members,
   moderation,
   nearby,
   news,
   notifications,
   photos,
+  professionals,
   safety,
 ];

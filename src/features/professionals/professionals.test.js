@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  expectNoText,
+  expectText,
+  fillField,
+  launchApp,
+  pressControl,
+} from '../../../test/support/app';
+import { setUpServer } from '../../../test/support/server';
+
+const server = setUpServer();
+
+test('an entry created from the invitation appears on Member Detail', async () => {
+  await launchApp(server, { caller: server.administrator, path: '/professionals' });
+  await pressControl('Create your professional profile');
+  await pressControl('Profession', 'radio');
+  await fillField('What you do', 'Architect');
+  await fillField('Description', 'Homes and schools.');
+  await pressControl('City and state');
+  await pressControl('Jaipur');
+  await pressControl('Save changes');
+  await pressControl('Architect');
+  await expectText('Homes and schools.');
+});
+
+test('a Latin keyword finds a Hindi title', async () => {
+  for (const title of ['वकील', 'Doctor']) {
+    await (
+      await server.createMember()
+    ).sendRequest('PUT', '/me/professional-profile', {
+      category: 'profession',
+      title,
+      city: 'Kota',
+    });
+  }
+  await launchApp(server, { caller: server.administrator, path: '/professionals' });
+  await screen.findByText('Doctor');
+  await fillField('Work, company or name', 'vakil');
+  await expectNoText('Doctor');
+  await expectText('वकील');
+});
