@@ -4,9 +4,9 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
+from aangan.core.body_limits import BodyLimitMiddleware
 from aangan.core.database import Database
 from aangan.core.push import PushSender
 from aangan.core.services import Services
@@ -14,9 +14,10 @@ from aangan.core.settings import Settings
 from aangan.core.sms import SmsSender
 from aangan.jobs import create_scheduler
 from aangan.media.images import MAX_PHOTO_BYTES
+from aangan.member_imports.sheets import MAX_IMPORT_BYTES
 from aangan.routes import create_api
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
+UPLOAD_LIMITS = {"/media": MAX_PHOTO_BYTES, "/admin/member-imports": MAX_IMPORT_BYTES}
 
 
 @asynccontextmanager
@@ -37,7 +38,5 @@ def create_app(
         settings, Database(settings.database_path), sms_sender, push_sender
     )
     app.add_middleware(GZipMiddleware, compresslevel=4)
-    app.add_middleware(
-        RequestBodyLimitMiddleware, max_body_size=MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
-    )
+    app.add_middleware(BodyLimitMiddleware, max_file_bytes_by_path=UPLOAD_LIMITS)
     return app

@@ -14,8 +14,10 @@ from aangan.core.error_handlers import register_error_handlers
 from aangan.core.errors import ErrorResponse
 from aangan.facilities.post_router import router as facility_post_router
 from aangan.facilities.router import router as facility_router
+from aangan.families.router import router as family_router
 from aangan.gazetteer.router import router as gazetteer_router
 from aangan.matrimony.router import router as matrimony_router
+from aangan.member_imports.router import router as member_import_router
 from aangan.members.access import require_account
 from aangan.members.router import router as member_router
 from aangan.moderation.audit_router import router as audit_router
@@ -32,6 +34,8 @@ from aangan.professionals.router import router as professional_router
 
 ROUTERS = (
     association_router,
+    member_import_router,
+    family_router,
     matrimony_router,
     professional_router,
     facility_post_router,

@@ -7,6 +7,9 @@ from aangan.auth.codes import anonymize_codes
 from aangan.auth.models import Account
 from aangan.chat.models import Conversation, Message, Participant
 from aangan.core.records import get_record
+from aangan.facilities.models import CommitteeMember
+from aangan.families.service import leave_family
+from aangan.member_imports.models import ImportedMember
 from aangan.members.administrators import reject_last_administrator
 from aangan.members.models import Member
 from aangan.reports.retention import schedule_report_expiry
@@ -26,7 +29,11 @@ def delete_account(session: Session, account_id: int) -> None:
     account = get_record(session, Account, account_id)
     if member := session.get(Member, account_id):
         reject_last_administrator(session, member)
+        leave_family(session, account_id)
         delete_chat_data(session, account_id)
         schedule_report_expiry(session, account_id)
+        # Only for a member, since an account without a profile may hold a recycled number.
+        session.execute(delete(ImportedMember).where(ImportedMember.phone == account.phone))
+        session.execute(delete(CommitteeMember).where(CommitteeMember.phone == account.phone))
     anonymize_codes(session, account.phone)
     session.execute(delete(Account).where(Account.id == account_id))

@@ -1,12 +1,12 @@
 from fastapi import APIRouter
 
+from aangan.account.name_changes import refresh_dependent_records
 from aangan.core.services import AppServices
 from aangan.members import profile_updates, profiles
 from aangan.members.access import SignedInAccount
 from aangan.members.schemas import OwnProfile, ProfileCreate, ProfileUpdate
 from aangan.notifications.kinds import NotificationKind
 from aangan.notifications.service import notify_administrators
-from aangan.professionals.service import index_professional
 
 router = APIRouter(prefix="/me", tags=["account"])
 
@@ -23,6 +23,7 @@ def create_profile(
 ) -> OwnProfile:
     with services.database.begin_write() as session:
         profile_updates.create_profile(session, viewer.id, body)
+        refresh_dependent_records(session, viewer.id)
         notify_administrators(session, NotificationKind.APPLICATION_RECEIVED)
         return profiles.get_own_profile(session, viewer.id)
 
@@ -34,7 +35,7 @@ def update_profile(
     with services.database.begin_write() as session:
         is_resubmission = profile_updates.update_profile(session, viewer.id, body)
         if body.name:
-            index_professional(session, viewer.id)
+            refresh_dependent_records(session, viewer.id)
         if is_resubmission:
             notify_administrators(session, NotificationKind.APPLICATION_RECEIVED)
         return profiles.get_own_profile(session, viewer.id)

@@ -28,6 +28,9 @@ class AuditAction(StrEnum):
     FACILITY_DELETED = auto()
     PROFILE_TAKEN_DOWN = auto()
     PROFILE_RESTORED = auto()
+    LIST_IMPORTED = auto()
+    LIST_EXPORTED = auto()
+    LIST_ROW_DELETED = auto()
 
 
 class AuditEntry(Base):

@@ -19,10 +19,13 @@ class ApiError(Exception):
 
     status_code: ClassVar[int]
     code: ClassVar[str]
+    field_name: ClassVar[str | None] = None
 
     def __init__(self, message: str) -> None:
         super().__init__(message)
         self.body = ErrorResponse(code=self.code, message=message)
+        if self.field_name:
+            self.body.field_errors = {self.field_name: self.code}
 
 
 class BadRequestError(ApiError):

@@ -33,10 +33,7 @@ class PhotoTooLargeError(ApiError):
 class PhotoInvalidError(ApiError):
     status_code = 422
     code = "photo_invalid"
-
-    def __init__(self, message: str) -> None:
-        super().__init__(message)
-        self.body.field_errors = {"file": self.code}
+    field_name = "file"
 
 
 def decode_image(source_file: BinaryIO) -> Image.Image:

@@ -7,14 +7,13 @@ from sqlalchemy.orm import Session
 
 from aangan.auth.models import Account
 from aangan.core.pagination import AnyColumn, AnyRow
-from aangan.core.records import fetch_row
 from aangan.gazetteer.service import get_place_fields
 from aangan.gotras.models import Gotra
 from aangan.gotras.service import GOTRA_NAME_COLUMNS, get_gotra_fields
 from aangan.media.service import format_optional_photo_url
 from aangan.members.errors import ProfileNotFoundError
 from aangan.members.models import FacilityAssignment, Member
-from aangan.members.schemas import OwnProfile, Privacy, Profile, Role, Visibility
+from aangan.members.schemas import OwnProfile, Privacy, Role, Visibility
 
 REP_FACILITY_IDS = (
     select(func.json_group_array(FacilityAssignment.facility_id, type_=JSON))
@@ -43,14 +42,6 @@ def get_profile_fields(row: AnyRow) -> dict[str, Any]:
         "photo_url": format_optional_photo_url(row.photo_id),
         "roles": [role for role, is_held in is_held_by_role.items() if is_held],
     }
-
-
-def build_profile(row: AnyRow) -> Profile:
-    return Profile(**get_profile_fields(row))
-
-
-def get_profile(session: Session, member_id: int) -> Profile:
-    return build_profile(fetch_row(session, PROFILE_DETAIL_STATEMENT, member_id=member_id))
 
 
 def get_own_profile(session: Session, account_id: int) -> OwnProfile:

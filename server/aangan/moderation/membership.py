@@ -3,6 +3,7 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from aangan.account.name_changes import refresh_dependent_records
 from aangan.audit.models import AuditAction
 from aangan.audit.service import record_action
 from aangan.auth.models import Account
@@ -18,7 +19,6 @@ from aangan.moderation.roles import change_roles
 from aangan.moderation.schemas import AdminMemberUpdate
 from aangan.notifications.kinds import NotificationKind
 from aangan.notifications.service import notify_member
-from aangan.professionals.service import index_professional
 
 STATUS_TRANSITIONS = {
     (MemberStatus.PENDING, MemberStatus.ACTIVE): AuditAction.MEMBER_APPROVED,
@@ -65,12 +65,14 @@ def update_member(
     if changes.keys() & {*Identity.model_fields, "photo_url"}:
         apply_identity(session, member, changes)
         index_member(session, member)
-        index_professional(session, member.id)
+
         if "photo_url" in changes:
             member.photo_id = None
         record_action(session, AuditAction.MEMBER_CORRECTED, actor_id, member.id)
     if "phone" in changes and change_phone(session, member.id, update.phone):
         record_action(session, AuditAction.PHONE_CHANGED, actor_id, member.id)
+    if changes.keys() & {"name", "phone"}:
+        refresh_dependent_records(session, member.id)
     if "status" in changes:
         change_status(session, actor_id, member, update.status, update.reason)
     if changes.keys() & {"roles", "rep_facility_ids"}:

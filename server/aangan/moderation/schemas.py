@@ -8,7 +8,7 @@ from aangan.core.pagination import PageRequest, SearchRequest
 from aangan.core.phone_numbers import MobilePhone
 from aangan.core.schemas import MULTILINE, OMITTED, ApiModel, Id
 from aangan.members.models import MemberStatus
-from aangan.members.schemas import IdentityUpdate, Role
+from aangan.members.schemas import IdentityUpdate, Profile, Role
 from aangan.reports.models import ReportCategory, ReportStatus, ReportTarget
 
 Reason = Annotated[str, Field(max_length=500), MULTILINE]
@@ -24,6 +24,10 @@ class AdminMemberUpdate(IdentityUpdate):
     photo_url: None = OMITTED
 
 
+class AdminProfile(Profile):
+    matches_imported_list: bool
+
+
 class AdminMemberRequest(SearchRequest):
     status: MemberStatus | None = None
     has_role: bool = False
@@ -32,9 +36,16 @@ class AdminMemberRequest(SearchRequest):
 class AdminSummary(ApiModel):
     member_count: int
     applicant_count: int
+    matched_applicant_count: int
+    imported_count: int
+    joined_count: int
     open_report_count: int
     administrator_count: int
     representative_count: int
+
+
+class BulkApproval(ApiModel):
+    approved_count: int
 
 
 class MemberReference(ApiModel):

@@ -2,11 +2,13 @@ from fastapi import APIRouter
 
 from aangan.core.records import count_records
 from aangan.core.services import AppServices
+from aangan.member_imports.listing import HAS_JOINED
+from aangan.member_imports.models import ImportedMember
 from aangan.members.access import Administrator
 from aangan.members.administrators import IS_ACTIVE_ADMINISTRATOR
 from aangan.members.models import Member
 from aangan.members.visibility import IS_ACTIVE_MEMBER
-from aangan.moderation.member_search import IS_APPLICANT
+from aangan.moderation.member_search import IS_APPLICANT, MATCHES_IMPORTED_LIST
 from aangan.moderation.schemas import AdminSummary
 from aangan.reports.models import Report, ReportStatus
 
@@ -23,5 +25,10 @@ def get_admin_summary(_viewer: Administrator, services: AppServices) -> AdminSum
                 session, Member, IS_ACTIVE_MEMBER, Member.is_representative
             ),
             applicant_count=count_records(session, Member, IS_APPLICANT),
+            matched_applicant_count=count_records(
+                session, Member, IS_APPLICANT, MATCHES_IMPORTED_LIST
+            ),
+            imported_count=count_records(session, ImportedMember),
+            joined_count=count_records(session, ImportedMember, HAS_JOINED),
             open_report_count=count_records(session, Report, Report.status == ReportStatus.OPEN),
         )

@@ -12,6 +12,7 @@ class NotificationKind(StrEnum):
     MESSAGE_RECEIVED = auto()
     INTEREST_RECEIVED = auto()
     INTEREST_ACCEPTED = auto()
+    FAMILY_INVITATION = auto()
 
 
 class Template(NamedTuple):
@@ -21,6 +22,9 @@ class Template(NamedTuple):
 
 
 TEMPLATES = {
+    NotificationKind.FAMILY_INVITATION: Template(
+        "/family", "Invitation to join a family", "परिवार से जुड़ने का निमंत्रण"
+    ),
     NotificationKind.INTEREST_RECEIVED: Template(
         "/matrimony?section=interests",
         "A family has sent an interest",

@@ -8,6 +8,8 @@ from aangan.core.services import Services
 from dev.demo.chat import create_conversations
 from dev.demo.context import DemoContext
 from dev.demo.facilities import create_facilities
+from dev.demo.families import create_families
+from dev.demo.imported_list import create_imported_list
 from dev.demo.matrimony import create_matrimony_profiles
 from dev.demo.members import create_members
 from dev.demo.news import create_posts
@@ -26,3 +28,5 @@ def load_demo_data(services: Services) -> None:
         create_professionals(context)
         create_matrimony_profiles(context)
         create_facilities(context)
+        create_families(context)
+        create_imported_list(context)

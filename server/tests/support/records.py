@@ -70,3 +70,24 @@ def add_matrimony_profile(owner, **fields):
 
 def post_interest(sender, from_id, to_id):
     return sender.post("/matrimony/interests", fromProfile=from_id, toProfile=to_id)
+
+
+def add_family(head):
+    parse_success(head.put("/me/family", name="Our family", nativePlace="Nawalgarh"))
+
+
+def send_invitation(head, member, relation="wife"):
+    """Return the path of the invitation."""
+    parse_success(head.post("/family-invitations", memberId=member.id, relation=relation))
+    return f"/family-invitations/{member.get_json('/me/family')['invitations'][-1]['id']}"
+
+
+def join_family(head, member, relation="wife"):
+    return member.post(f"{send_invitation(head, member, relation)}/accept")
+
+
+def import_file(administrator, content, **parameters):
+    encoded_content = content.encode() if isinstance(content, str) else content
+    return administrator.upload_file(
+        "/admin/member-imports", encoded_content, "members", **parameters
+    )

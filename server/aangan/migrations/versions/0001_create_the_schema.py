@@ -68,6 +68,9 @@ def upgrade() -> None:
                 "facility_deleted",
                 "profile_taken_down",
                 "profile_restored",
+                "list_imported",
+                "list_exported",
+                "list_row_deleted",
                 name="auditaction",
                 native_enum=False,
                 length=40,
@@ -349,6 +352,57 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_facilities_updated_by"), ["updated_by"], unique=False)
 
     op.create_table(
+        "families",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("head_id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("native_place", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["head_id"], ["members.id"], name=op.f("fk_families_head_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_families")),
+        sa.UniqueConstraint("head_id", name=op.f("uq_families_head_id")),
+        sqlite_autoincrement=True,
+    )
+    op.create_table(
+        "imported_members",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("normalized_name", sa.String(), nullable=False),
+        sa.Column("member_id", sa.Integer(), nullable=True),
+        sa.Column("prefill_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("sort_name", sa.String(), nullable=False),
+        sa.Column("search_terms", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column(
+            "gender",
+            sa.Enum("female", "male", "other", name="gender", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("dob", sa.Date(), nullable=True),
+        sa.Column("father_name", sa.String(), nullable=True),
+        sa.Column("gotra", sa.String(), nullable=True),
+        sa.Column("city", sa.String(), nullable=True),
+        sa.Column("state", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_imported_members_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_imported_members")),
+        sa.UniqueConstraint(
+            "phone", "normalized_name", name=op.f("uq_imported_members_phone_normalized_name")
+        ),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("imported_members", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_imported_members_member_id"), ["member_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_imported_members_sort_name"), ["sort_name"], unique=False
+        )
+
+    op.create_table(
         "matrimony_profiles",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("owner_id", sa.Integer(), nullable=False),
@@ -461,6 +515,7 @@ def upgrade() -> None:
                 "message_received",
                 "interest_received",
                 "interest_accepted",
+                "family_invitation",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
@@ -819,6 +874,62 @@ def upgrade() -> None:
     with op.batch_alter_table("facility_search_terms", schema=None) as batch_op:
         batch_op.create_index(
             batch_op.f("ix_facility_search_terms_document_id"), ["document_id"], unique=False
+        )
+
+    op.create_table(
+        "family_people",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("family_id", sa.Integer(), nullable=False),
+        sa.Column("member_id", sa.Integer(), nullable=True),
+        sa.Column("name", sa.String(), nullable=True),
+        sa.Column(
+            "relation",
+            sa.Enum(
+                "wife",
+                "husband",
+                "son",
+                "daughter",
+                "father",
+                "mother",
+                "brother",
+                "sister",
+                "daughter_in_law",
+                "son_in_law",
+                "grandson",
+                "granddaughter",
+                "relative",
+                name="relation",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("joined_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["family_id"],
+            ["families.id"],
+            name=op.f("fk_family_people_family_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_family_people_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_family_people")),
+        sa.UniqueConstraint(
+            "member_id", "family_id", name=op.f("uq_family_people_member_id_family_id")
+        ),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("family_people", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_family_people_family_id"), ["family_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_family_people_member_id"),
+            ["member_id"],
+            unique=True,
+            sqlite_where=sa.text("joined_at IS NOT NULL"),
         )
 
     op.create_table(

@@ -1,0 +1,1 @@
+"""Families of linked members and relatives without an account."""

@@ -1,0 +1,1 @@
+"""The association's member spreadsheet, kept as a private list for administrators."""
