@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import BellIcon from 'lucide-react-native/icons/bell';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import HeartHandshakeIcon from 'lucide-react-native/icons/heart-handshake';
+import HouseIcon from 'lucide-react-native/icons/house';
 import NewspaperIcon from 'lucide-react-native/icons/newspaper';
 import PartyPopperIcon from 'lucide-react-native/icons/party-popper';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
@@ -25,6 +26,7 @@ const ICONS_BY_KIND = {
   post_published: NewspaperIcon,
   application_received: UserPlusIcon,
   report_received: FlagIcon,
+  family_invitation: HouseIcon,
   interest_received: HeartHandshakeIcon,
   interest_accepted: HeartHandshakeIcon,
 };

@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +9,12 @@ import { SubmitButton } from '../../src/components/form/SubmitButton';
 import { useFormDraft } from '../../src/components/form/useFormDraft';
 import { useValidatedForm } from '../../src/components/form/useValidatedForm';
 import { Button } from '../../src/components/ui/Button';
+import { Notice } from '../../src/components/ui/Notice';
 import { ScrollScreen } from '../../src/components/ui/Screen';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
 import { DocumentLinks } from '../../src/features/association/components/DocumentLinks';
 import { useSignOut } from '../../src/features/auth/useSignOut';
+import { usePrefill } from '../../src/features/memberImports/usePrefill';
 import { useCreateProfile } from '../../src/features/members/api';
 import { IdentityFields } from '../../src/features/members/components/IdentityFields';
 import { PrivacyChoices } from '../../src/features/members/components/PrivacyChoices';
@@ -36,6 +39,7 @@ export default function ProfileSetupScreen() {
   });
   const { control } = form;
   const preferences = useWatch({ control, name: 'preferences' });
+  const { isPrefilled, requestPrefill } = usePrefill(form);
   const showFirstStep = () => setStepNumber(1);
   useFormDraft(form, 'profileSetup');
   useHardwareBack(useIsFocused() && stepNumber === 2, showFirstStep);
@@ -73,7 +77,10 @@ export default function ProfileSetupScreen() {
         footer={<Button label={t('common.continue')} onPress={handleContinue} />}
       >
         <PhotoField control={control} />
-        <IdentityFields control={control} />
+        {isPrefilled && (
+          <Notice tone="success" icon={BadgeCheckIcon} message={t('memberList.prefilled')} />
+        )}
+        <IdentityFields control={control} onNameEntered={requestPrefill} />
       </ScrollScreen>
     );
   }

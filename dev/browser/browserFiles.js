@@ -1,3 +1,5 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
 /** Also runs in Node, where `file.uri` is a data URL. */
 export async function uploadFileWithFetch({ url, file, headers, signal, onProgress }) {
   const body = new FormData();
@@ -9,6 +11,11 @@ export async function uploadFileWithFetch({ url, file, headers, signal, onProgre
 
 export const browserFiles = {
   uploadFile: uploadFileWithFetch,
+  pickDocument: async () => (await getDocumentAsync()).assets?.[0],
+  async shareDownload({ url, headers, fileName }) {
+    const href = URL.createObjectURL(await (await fetch(url, { headers })).blob());
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  },
   // The browser keeps photos in object URLs, which end with the page.
   retainFile: async (uri) => uri,
   hasFile: () => true,

@@ -1,11 +1,17 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { shareAsync } from 'expo-sharing';
 
 const RETAINED_DIRECTORY = new Directory(Paths.document, 'retained');
+const DOWNLOAD_DIRECTORY = new Directory(Paths.cache, 'downloads');
 // Expo modules leave copies of the member's files in these cache subdirectories.
 const ACCOUNT_DIRECTORIES = [
   RETAINED_DIRECTORY,
-  ...['ImagePicker', 'ImageManipulator'].map((name) => new Directory(Paths.cache, name)),
+  DOWNLOAD_DIRECTORY,
+  ...['DocumentPicker', 'ImagePicker', 'ImageManipulator'].map(
+    (name) => new Directory(Paths.cache, name),
+  ),
 ];
 
 function deleteIfPresent(entry) {
@@ -24,6 +30,21 @@ export const deviceFiles = {
       signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / Math.max(totalBytes, 1)),
     });
+  },
+
+  /** Resolves to `{uri, name, size}`, or to undefined if the member cancels. */
+  async pickDocument() {
+    // File managers report inconsistent MIME types for CSV, so the server checks the content.
+    return (await getDocumentAsync()).assets?.[0];
+  },
+
+  async shareDownload({ url, headers, fileName }) {
+    DOWNLOAD_DIRECTORY.create({ idempotent: true });
+    const file = await File.downloadFileAsync(url, new File(DOWNLOAD_DIRECTORY, fileName), {
+      headers,
+      idempotent: true,
+    });
+    await shareAsync(file.uri);
   },
 
   /** Moves a file out of the cache, which the system may empty. Resolves to its new URI. */

@@ -19,6 +19,11 @@ function createResponseError({ status, headers, body }) {
   });
 }
 
+function throwNetworkError(error) {
+  // The original message is dropped because it can contain the URL.
+  throw new ApiError(0, { code: 'network_error', message: `request failed: ${error.name}` });
+}
+
 async function sendWithTimeout(sendRequest, timeoutMs, signal) {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
@@ -41,8 +46,7 @@ export function createApiClient({ apiUrl, token, files, onSessionEnd, onNetworkE
   async function executeRequest(sendRequest, timeoutMs, signal, retryCount = 0) {
     const response = await sendWithTimeout(sendRequest, timeoutMs, signal).catch((error) => {
       if (!signal?.aborted) onNetworkError();
-      // The original message is dropped because it can contain the URL.
-      throw new ApiError(0, { code: 'network_error', message: `request failed: ${error.name}` });
+      throwNetworkError(error);
     });
     if (response.status < 300) return response.body ?? null;
 
@@ -96,7 +100,13 @@ export function createApiClient({ apiUrl, token, files, onSessionEnd, onNetworkE
     return executeRequest(sendFile, UPLOAD_TIMEOUT_MS, signal);
   }
 
+  /** Downloads a file and opens the system's share sheet. */
+  function shareFile(path, fileName) {
+    return files.shareDownload({ url: apiUrl + path, headers, fileName }).catch(throwNetworkError);
+  }
+
   return {
+    shareFile,
     apiUrl,
     headers,
     get: createMethod('get'),

@@ -36,6 +36,8 @@ export function createFakeAdapters(apiUrl) {
     createSocketClass: createDeviceSocketClass,
     files: {
       ...browserFiles,
+      pickDocument: jest.fn(),
+      shareDownload: jest.fn(({ url, headers }) => fetch(url, { headers })),
       uploadFile: jest.fn(uploadFileWithFetch),
       eraseAccountFiles: jest.fn(),
     },

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
 import GitMergeIcon from 'lucide-react-native/icons/git-merge';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
@@ -52,6 +53,15 @@ export default function AdminPanelScreen() {
                   t('roles.repCount', { count: counts.representativeCount }),
                 )}
                 onPress={() => router.push('/admin/roles')}
+              />
+              <ListRow
+                icon={FileSpreadsheetIcon}
+                title={t('memberList.title')}
+                subtitle={t(
+                  counts.importedCount ? 'memberList.joinedCount' : 'memberList.import',
+                  counts,
+                )}
+                onPress={() => router.push('/admin/member-list')}
               />
             </RowGroup>
           </Section>

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import HouseIcon from 'lucide-react-native/icons/house';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import PhoneIcon from 'lucide-react-native/icons/phone';
@@ -11,6 +12,8 @@ import { hasUsableData, QueryBoundary } from '../../../src/components/ui/QueryBo
 import { Screen, ScrollContent } from '../../../src/components/ui/Screen';
 import { ScreenHeader } from '../../../src/components/ui/ScreenHeader';
 import { useStartConversation } from '../../../src/features/chat/api';
+import { useMemberFamily } from '../../../src/features/families/api';
+import { FamilySection } from '../../../src/features/families/components/FamilySection';
 import { useMember } from '../../../src/features/members/api';
 import {
   MemberDetailRows,
@@ -51,6 +54,7 @@ export default function MemberDetailScreen() {
   const { memberId } = useLocalSearchParams();
   const memberQuery = useMember(memberId);
   const { data: professional } = useProfessional(memberId);
+  const { data: family } = useMemberFamily(memberId);
   const isOwnProfile = useSession().accountId === memberId;
   return (
     <Screen
@@ -71,11 +75,18 @@ export default function MemberDetailScreen() {
                   label={t('profile.edit')}
                   onPress={() => router.push('/edit-profile')}
                 />
+                <Button
+                  tone="muted"
+                  icon={HouseIcon}
+                  label={t('families.own')}
+                  onPress={() => router.push('/family')}
+                />
               </ButtonRow>
             ) : (
               <ContactButtons member={member} />
             )}
             <WorkSection professional={professional} />
+            <FamilySection family={family} memberId={memberId} />
             <Section title={t(isOwnProfile ? 'privacy.preview' : 'common.details')}>
               <MemberDetailRows member={member} />
             </Section>

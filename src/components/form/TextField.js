@@ -22,6 +22,7 @@ export function TextField({
   prefix,
   lengthLimit,
   maskText,
+  onEditingEnd,
   ...inputProps
 }) {
   const {
@@ -37,6 +38,7 @@ export function TextField({
   function handleBlur() {
     setIsFocused(false);
     onBlur();
+    onEditingEnd?.();
   }
 
   return (

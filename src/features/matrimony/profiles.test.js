@@ -20,7 +20,7 @@ async function submitNewProfile(typedDob) {
   await pressControl('Male', 'radio');
   await fillField('Date of birth', typedDob);
   await pressControl('Height');
-  await pressControl('5 ft 9 in');
+  await pressControl('5 ft 9 in', 'radio');
   await pressControl('B.Tech');
   await fillField('Profession', 'Pilot');
   await pressControl('City and state');

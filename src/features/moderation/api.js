@@ -9,12 +9,12 @@ export function useAdminSummary() {
   return useApiQuery('/admin/summary', { isPersisted: true, staleTime: 0 });
 }
 
-/** @returns {{data?: Schemas['Profile'][]}} */
+/** @returns {{data?: Schemas['AdminProfile'][]}} */
 export function useApplicants() {
   return usePagedQuery('/admin/applicants', { staleTime: 0 });
 }
 
-/** @returns {{data?: Schemas['Profile']}} */
+/** @returns {{data?: Schemas['AdminProfile']}} */
 export function useMemberProfile(memberId) {
   return useApiQuery('/admin/members/{member_id}', {
     pathParams: { member_id: memberId },
@@ -32,7 +32,7 @@ export function useUpdateMember(memberId) {
   );
 }
 
-/** @returns {{data?: Schemas['Profile'][]}} */
+/** @returns {{data?: Schemas['AdminProfile'][]}} */
 export function useMemberProfiles(query) {
   return usePagedQuery('/admin/members', { query });
 }

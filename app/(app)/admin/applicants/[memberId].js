@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../../src/components/ui/Notice';
@@ -25,6 +26,9 @@ function ApplicantContent({ applicant }) {
         profile={applicant}
         subtitle={t('admin.applied', { time: formatElapsedTime(applicant.submittedAt) })}
       >
+        {applicant.matchesImportedList && (
+          <Notice tone="success" icon={BadgeCheckIcon} message={t('memberList.matches')} />
+        )}
         {!isPending && (
           <Notice
             message={t('admin.alreadyDecided', { status: t(`statuses.${applicant.status}`) })}

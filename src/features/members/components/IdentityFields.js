@@ -7,11 +7,16 @@ import { translateOptions } from '../../../components/ui/Chip';
 import { PlaceField } from '../../gazetteer/components/CitySheet';
 import { GotraField } from '../../gotras/components/GotraSheet';
 
-export function PersonFields({ control }) {
+export function PersonFields({ control, onNameEntered }) {
   const { t } = useTranslation();
   return (
     <>
-      <NameField control={control} name="name" label={t('profile.name')} />
+      <NameField
+        control={control}
+        name="name"
+        label={t('profile.name')}
+        onEditingEnd={onNameEntered}
+      />
       <ChoiceField
         control={control}
         name="gender"
@@ -23,11 +28,11 @@ export function PersonFields({ control }) {
   );
 }
 
-export function IdentityFields({ control }) {
+export function IdentityFields({ control, onNameEntered }) {
   const { t } = useTranslation();
   return (
     <>
-      <PersonFields control={control} />
+      <PersonFields control={control} onNameEntered={onNameEntered} />
       <NameField control={control} name="fatherName" label={t('profile.fatherName')} />
       <GotraField control={control} />
       <PlaceField control={control} />

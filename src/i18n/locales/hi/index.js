@@ -4,8 +4,10 @@ import auth from './auth.json';
 import chat from './chat.json';
 import common from './common.json';
 import facilities from './facilities.json';
+import families from './families.json';
 import gotras from './gotras.json';
 import matrimony from './matrimony.json';
+import memberImports from './memberImports.json';
 import members from './members.json';
 import moderation from './moderation.json';
 import nearby from './nearby.json';
@@ -22,8 +24,10 @@ export const HINDI_RESOURCES = [
   chat,
   common,
   facilities,
+  families,
   gotras,
   matrimony,
+  memberImports,
   members,
   moderation,
   nearby,
