@@ -9,6 +9,7 @@ from starlette.middleware.gzip import GZipMiddleware
 from aangan.core.body_limits import BodyLimitMiddleware
 from aangan.core.database import Database
 from aangan.core.push import PushSender
+from aangan.core.request_middleware import RequestMiddleware
 from aangan.core.services import Services
 from aangan.core.settings import Settings
 from aangan.core.sms import SmsSender
@@ -39,4 +40,5 @@ def create_app(
     )
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(BodyLimitMiddleware, max_file_bytes_by_path=UPLOAD_LIMITS)
+    app.add_middleware(RequestMiddleware)
     return app

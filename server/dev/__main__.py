@@ -1,5 +1,6 @@
 """Runs the server with stand-ins and the demo community."""
 
+import logging
 import secrets
 from pathlib import Path
 
@@ -40,6 +41,8 @@ def serve_demo(
     app = create_app(settings, ConsoleSmsSender(), RecordingPushSender())
     load_demo_data(app.state.services)
     print(format_test_logins(), flush=True)
+    # Request lines would scroll the codes and Expo's QR code out of the terminal.
+    logging.getLogger("aangan.requests").setLevel(logging.WARNING)
     run_server(add_browser_bridge(app), host, port)
 
 

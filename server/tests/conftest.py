@@ -8,6 +8,8 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from fastapi.testclient import TestClient
 
 from aangan.app import create_app
+from aangan.core.database import Database
+from aangan.core.services import Services
 from aangan.core.settings import Settings
 from aangan.migrations import migrate_database
 from dev.senders import RecordingPushSender
@@ -15,6 +17,9 @@ from tests.support.community import Community
 from tests.support.gateway import RecordingGateway
 from tests.support.senders import RecordingSmsSender
 from tests.support.sockets import start_conversation
+from tests.support.world import create_world
+
+SECRET_KEY = "0123456789abcdef" * 4
 
 
 @pytest.fixture(scope="session")
@@ -26,7 +31,7 @@ def template_database_path(tmp_path_factory):
 
 @pytest.fixture
 def settings(tmp_path, template_database_path):
-    settings = Settings(data_directory=tmp_path / "data", secret_key="0123456789abcdef" * 4)
+    settings = Settings(data_directory=tmp_path / "data", secret_key=SECRET_KEY)
     settings.data_directory.mkdir()
     shutil.copy(template_database_path, settings.database_path)
     return settings
@@ -43,11 +48,23 @@ def push_sender():
     return RecordingPushSender()
 
 
+@pytest.fixture(scope="session")
+def app(template_database_path):
+    """Shared, because building the routes takes longer than most tests."""
+    return create_app(
+        Settings(data_directory=template_database_path.parent, secret_key=SECRET_KEY),
+        RecordingSmsSender(),
+    )
+
+
 @pytest.fixture
-def client(settings, sms_sender, push_sender, monkeypatch):
+def client(app, settings, sms_sender, push_sender, monkeypatch):
+    app.state.services = Services(
+        settings, Database(settings.database_path), sms_sender, push_sender
+    )
     # Tests run the jobs themselves.
     monkeypatch.setattr("aangan.app.create_scheduler", lambda _services: BackgroundScheduler())
-    with TestClient(create_app(settings, sms_sender, push_sender)) as client:
+    with TestClient(app) as client:
         yield client
 
 
@@ -96,3 +113,8 @@ def conversation_id(viewer, partner):
 @pytest.fixture
 def representative(community):
     return community.create_member(role="rep")
+
+
+@pytest.fixture
+def world(community, administrator, viewer):
+    return create_world(community, administrator, viewer)

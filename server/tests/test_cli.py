@@ -1,6 +1,9 @@
 import pytest
+from fastapi.testclient import TestClient
 
+from aangan.app import create_app
 from aangan.cli import run_cli
+from aangan.core.file_locks import lock_data_directory
 
 
 @pytest.fixture
@@ -45,3 +48,35 @@ def test_grant_admin_activates_an_applicant(run_command, community):
 
 def test_grant_admin_explains_an_unregistered_phone(run_command):
     assert "complete Profile Setup" in run_command("grant-admin", "9000000012")
+
+
+def test_serve_names_the_command_for_a_missing_database(run_command, settings):
+    settings.database_path.unlink()
+    assert "python -m aangan migrate" in run_command("serve")
+
+
+def test_backup_taken_while_serving_restores_data_and_photos(
+    run_command, monkeypatch, settings, sms_sender, viewer, tmp_path
+):
+    photo_url = viewer.patch("/me", photoUrl=viewer.upload_photo()).json()["photoUrl"]
+    run_command("backup", tmp_path / "backup.zip")
+    restored_settings = settings.model_copy(update={"data_directory": tmp_path / "restored"})
+    monkeypatch.setenv("AANGAN_DATA_DIRECTORY", str(restored_settings.data_directory))
+    run_command("restore", tmp_path / "backup.zip")
+    with TestClient(create_app(restored_settings, sms_sender), headers=viewer.headers) as client:
+        for path in ("/me", photo_url):
+            assert client.get(path).content == viewer.get(path).content
+
+
+def test_restore_refuses_a_running_server(run_command, settings, tmp_path):
+    run_command("backup", tmp_path / "backup.zip")
+    with lock_data_directory(settings.data_directory):
+        assert "stop the running server" in run_command("restore", tmp_path / "backup.zip")
+
+
+def test_damaged_backup_leaves_the_data_unchanged(run_command, settings, tmp_path):
+    backup_path = tmp_path / "backup.zip"
+    run_command("backup", backup_path)
+    backup_path.write_bytes(backup_path.read_bytes()[:-100])
+    assert "not a complete backup" in run_command("restore", backup_path)
+    assert settings.database_path.exists()

@@ -1,5 +1,6 @@
 from fastapi import APIRouter
 
+from aangan.account.export import AccountExport, export_account
 from aangan.account.name_changes import refresh_dependent_records
 from aangan.core.services import AppServices
 from aangan.members import profile_updates, profiles
@@ -39,3 +40,9 @@ def update_profile(
         if is_resubmission:
             notify_administrators(session, NotificationKind.APPLICATION_RECEIVED)
         return profiles.get_own_profile(session, viewer.id)
+
+
+@router.get("/export")
+def export_own_data(viewer: SignedInAccount, services: AppServices) -> AccountExport:
+    with services.database.begin_read() as session:
+        return export_account(session, viewer.id)

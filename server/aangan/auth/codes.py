@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 
 from aangan.auth.errors import CodeAttemptsExhaustedError, CodeExpiredError, CodeIncorrectError
 from aangan.auth.models import OneTimeCode
-from aangan.core.cpu_limit import CPU_BOUND_SEMAPHORE
+from aangan.core.concurrency import CPU_BOUND_SEMAPHORE
 from aangan.core.database import Database
 from aangan.core.dates import get_current_time
 from aangan.core.rate_limits import RateLimit, check_row_limit

@@ -3,7 +3,7 @@
 import sqlite3
 import threading
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from pathlib import Path
 
 from sqlalchemy import URL, Connection, Engine, create_engine, event
@@ -69,6 +69,11 @@ class Database:
             session.begin(),
         ):
             yield session
+
+    def truncate_write_ahead_log(self) -> None:
+        """`secure_delete` does not cover the earlier page versions in the log."""
+        with self._write_lock, closing(self.write_engine.raw_connection()) as connection:
+            connection.cursor().execute("PRAGMA wal_checkpoint(TRUNCATE)")
 
     def close(self) -> None:
         self.read_engine.dispose()

@@ -78,7 +78,3 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
         error_class = NotFoundError if error.status_code == 404 else BadRequestError
         return create_error_response(error_class(error.detail), error.status_code)
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, error: Exception) -> JSONResponse:
-        return create_error_response(convert_exception(error))

@@ -1,24 +1,30 @@
-"""The uvicorn process and its logging."""
+"""The uvicorn process."""
 
 import logging
 
 import uvicorn
 from starlette.types import ASGIApp
 
+from aangan.core.logs import configure_logging
 
-def run_server(app: ASGIApp, host: str, port: int) -> None:
-    # At INFO, the HTTP client would log the SMS URL, which holds the phone and the code.
-    logging.basicConfig(level=logging.WARNING)
-    # APScheduler warns whenever a delivery run outlasts its interval, which is expected.
-    logging.getLogger("apscheduler").setLevel(logging.ERROR)
-    # The access log would hold search text and coordinates.
+MAX_FRAME_BYTES = 65536
+
+logger = logging.getLogger(__name__)
+
+
+def run_server(app: ASGIApp, host: str, port: int, trusted_proxy: str | None = None) -> None:
+    configure_logging()
+    logger.info("starting on %s:%d", host, port)
     uvicorn.run(
         app,
         host=host,
         port=port,
+        log_config=None,
         access_log=False,
         server_header=False,
-        ws_max_size=65536,
+        proxy_headers=trusted_proxy is not None,
+        forwarded_allow_ips=trusted_proxy,
+        ws_max_size=MAX_FRAME_BYTES,
         # Compression state would more than double the memory of each socket.
         ws_per_message_deflate=False,
     )

@@ -63,6 +63,10 @@ class StorageSettings(EnvironmentSettings):
     def media_directory(self) -> Path:
         return self.data_directory / "media"
 
+    @property
+    def backup_directory(self) -> Path:
+        return self.data_directory / "backups"
+
 
 class Settings(StorageSettings):
     secret_key: SecretStr

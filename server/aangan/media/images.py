@@ -6,7 +6,7 @@ from typing import BinaryIO
 
 from PIL import Image, ImageOps
 
-from aangan.core.cpu_limit import CPU_BOUND_SEMAPHORE
+from aangan.core.concurrency import CPU_BOUND_SEMAPHORE
 from aangan.core.errors import ApiError
 
 MAX_PHOTO_BYTES = 5 * 1024 * 1024

@@ -2,6 +2,8 @@
 
 import os
 import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 from aangan.media.images import PhotoSize
@@ -16,8 +18,11 @@ def delete_photo_files(media_directory: Path, photo_id: str) -> None:
         get_photo_path(media_directory, photo_id, size).unlink(missing_ok=True)
 
 
-def write_photo_files(media_directory: Path, encoded_sizes: dict[PhotoSize, bytes]) -> str:
-    """Write every size or none, and return the new photo id."""
+@contextmanager
+def write_photo_files(
+    media_directory: Path, encoded_sizes: dict[PhotoSize, bytes]
+) -> Iterator[str]:
+    """Yield the new photo id. If writing or the block fails, no file remains."""
     photo_id = secrets.token_hex(16)
     try:
         for size, content in encoded_sizes.items():
@@ -27,7 +32,7 @@ def write_photo_files(media_directory: Path, encoded_sizes: dict[PhotoSize, byte
                 photo_file.write(content)
                 photo_file.flush()
                 os.fsync(photo_file.fileno())
-    except OSError:
+        yield photo_id
+    except Exception:
         delete_photo_files(media_directory, photo_id)
         raise
-    return photo_id

@@ -6,6 +6,7 @@ from fastapi.responses import FileResponse
 from sqlalchemy.orm import Session
 
 from aangan.chat import messages as chat_messages
+from aangan.core.concurrency import SLOW_REQUEST_LIMIT
 from aangan.core.errors import NotFoundError
 from aangan.core.rate_limits import RateLimit
 from aangan.core.records import has_record
@@ -49,13 +50,15 @@ def can_view_photo(session: Session, viewer: Viewer, photo: Photo) -> bool:
     return ACCESS_RULES[photo.purpose](session, viewer, photo.id)
 
 
-@router.post("", status_code=201)
+@router.post("", status_code=201, dependencies=[SLOW_REQUEST_LIMIT])
 def upload_photo(file: UploadFile, viewer: SignedInAccount, services: AppServices) -> UploadedPhoto:
     limit = MEMBER_UPLOAD_LIMIT if viewer.is_active else APPLICANT_UPLOAD_LIMIT
     services.rate_limiter.consume_quota(limit, viewer.id)
     encoded_sizes = encode_photo_sizes(file.file, file.size or 0)
-    photo_id = write_photo_files(services.settings.media_directory, encoded_sizes)
-    with services.database.begin_write() as session:
+    with (
+        write_photo_files(services.settings.media_directory, encoded_sizes) as photo_id,
+        services.database.begin_write() as session,
+    ):
         session.add(Photo(id=photo_id, owner_id=viewer.id))
     return UploadedPhoto(url=format_photo_url(photo_id))
 
@@ -69,5 +72,4 @@ def download_photo(
         if photo is None or not can_view_photo(session, viewer, photo):
             raise NotFoundError("photo not found")
         path = get_photo_path(services.settings.media_directory, photo.id, size)
-    # HTTP caches must repeat the access check. The app caches photos itself, per account.
-    return FileResponse(path, headers={"Cache-Control": "private, no-cache"})
+    return FileResponse(path)

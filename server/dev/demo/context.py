@@ -29,9 +29,9 @@ class DemoContext:
         source_file = BytesIO()
         image.save(source_file, "JPEG", quality=95)
         encoded_sizes = encode_photo_sizes(source_file, source_file.tell())
-        photo_id = write_photo_files(self.media_directory, encoded_sizes)
-        self.session.add(Photo(id=photo_id, owner_id=owner_id))
-        self.session.flush()
+        with write_photo_files(self.media_directory, encoded_sizes) as photo_id:
+            self.session.add(Photo(id=photo_id, owner_id=owner_id))
+            self.session.flush()
         return format_photo_url(photo_id)
 
 
