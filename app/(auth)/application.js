@@ -13,6 +13,7 @@ import { ListRow, RowGroup } from '../../src/components/ui/ListRow';
 import { ScrollScreen } from '../../src/components/ui/Screen';
 import { BrandHeader } from '../../src/components/ui/ScreenHeader';
 import { StatusMessage } from '../../src/components/ui/StatusMessage';
+import { DeleteAccountRow } from '../../src/features/account/components/DeleteAccountRow';
 import { LanguageToggle } from '../../src/features/account/components/LanguageControls';
 import { CallCommitteeButton } from '../../src/features/association/components/CallCommitteeButton';
 import { useSignOut } from '../../src/features/auth/useSignOut';
@@ -103,6 +104,9 @@ export default function ApplicationScreen() {
       <View className="grow justify-center gap-3">
         {profile?.status === 'pending' && <PendingStatus profile={profile} />}
         {profile?.status === 'rejected' && <RejectedStatus profile={profile} />}
+        <RowGroup>
+          <DeleteAccountRow />
+        </RowGroup>
       </View>
     </ScrollScreen>
   );

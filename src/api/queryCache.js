@@ -46,8 +46,15 @@ function truncateQuery(query) {
         pageParams: pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
       }
     : query.state.data;
-  // Data survives a failed refetch; the error does not.
-  const state = { ...query.state, data, status: 'success', error: null, fetchFailureReason: null };
+  // Data survives a failed refetch, the error does not, and each app start revalidates.
+  const state = {
+    ...query.state,
+    data,
+    status: 'success',
+    error: null,
+    fetchFailureReason: null,
+    isInvalidated: true,
+  };
   return { ...query, state };
 }
 

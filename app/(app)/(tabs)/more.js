@@ -4,7 +4,6 @@ import BriefcaseIcon from 'lucide-react-native/icons/briefcase';
 import HeartHandshakeIcon from 'lucide-react-native/icons/heart-handshake';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import LockIcon from 'lucide-react-native/icons/lock';
-import LogOutIcon from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../src/components/ui/AppText';
@@ -14,9 +13,9 @@ import { IconCircle } from '../../../src/components/ui/Icon';
 import { ListRow, RowGroup } from '../../../src/components/ui/ListRow';
 import { ScrollScreen } from '../../../src/components/ui/Screen';
 import { ScreenHeader } from '../../../src/components/ui/ScreenHeader';
+import { AccountSection } from '../../../src/features/account/components/AccountSection';
 import { LanguageRow } from '../../../src/features/account/components/LanguageControls';
 import { DocumentLinks } from '../../../src/features/association/components/DocumentLinks';
-import { useSignOut } from '../../../src/features/auth/useSignOut';
 import { usePendingInterestCount } from '../../../src/features/matrimony/api';
 import { useHasRole, useOwnProfile } from '../../../src/features/members/api';
 import { MemberRow } from '../../../src/features/members/components/MemberRow';
@@ -65,7 +64,7 @@ export default function MoreScreen() {
   const { t } = useTranslation();
   const { data: profile } = useOwnProfile();
   const isAdministrator = useHasRole('admin');
-  const confirmSignOut = useSignOut();
+
   return (
     <ScrollScreen
       header={
@@ -97,14 +96,7 @@ export default function MoreScreen() {
           />
         </RowGroup>
       </Section>
-      <RowGroup>
-        <ListRow
-          icon={LogOutIcon}
-          title={t('auth.signOut')}
-          trailing={null}
-          onPress={confirmSignOut}
-        />
-      </RowGroup>
+      <AccountSection />
       <DocumentLinks />
     </ScrollScreen>
   );

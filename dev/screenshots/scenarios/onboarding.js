@@ -63,5 +63,7 @@ module.exports = [
   { name: 'application-rejected', login: 'rejected', path: '/' },
   { name: 'community-rules', path: '/community-rules' },
   { name: 'privacy-notice', path: '/privacy-notice' },
+  { name: 'about', path: '/about' },
+  { name: 'change-phone', login: 'member', path: '/change-phone' },
   { name: 'not-found', path: '/unknown' },
 ];

@@ -4,21 +4,26 @@ import { View } from 'react-native';
 
 import { TextButton } from '../../../components/ui/Button';
 
+const TITLE_KEYS_BY_ROUTE = {
+  '/community-rules': 'documents.rules.title',
+  '/privacy-notice': 'documents.privacy.title',
+  '/about': 'about.title',
+};
+
 export function DocumentLinks() {
   const { t } = useTranslation();
-  const linkProps = { role: 'link', variant: 'secondary', color: 'textSecondary' };
   return (
-    <View className="flex-row flex-wrap justify-center gap-x-5">
-      <TextButton
-        label={t('documents.rules.title')}
-        onPress={() => router.push('/community-rules')}
-        {...linkProps}
-      />
-      <TextButton
-        label={t('documents.privacy.title')}
-        onPress={() => router.push('/privacy-notice')}
-        {...linkProps}
-      />
+    <View className="flex-row flex-wrap justify-center gap-x-4">
+      {Object.entries(TITLE_KEYS_BY_ROUTE).map(([route, titleKey]) => (
+        <TextButton
+          key={route}
+          role="link"
+          variant="secondary"
+          color="textSecondary"
+          label={t(titleKey)}
+          onPress={() => router.push(route)}
+        />
+      ))}
     </View>
   );
 }
