@@ -13,6 +13,7 @@ from aangan.core.request_middleware import RequestMiddleware
 from aangan.core.services import Services
 from aangan.core.settings import Settings
 from aangan.core.sms import SmsSender
+from aangan.gazetteer.service import get_city_index, group_cities_by_key
 from aangan.jobs import create_scheduler
 from aangan.media.images import MAX_PHOTO_BYTES
 from aangan.member_imports.sheets import MAX_IMPORT_BYTES
@@ -24,6 +25,10 @@ UPLOAD_LIMITS = {"/media": MAX_PHOTO_BYTES, "/admin/member-imports": MAX_IMPORT_
 @asynccontextmanager
 async def run_services(app: FastAPI) -> AsyncIterator[None]:
     services: Services = app.state.services
+    # Built now, so that no request waits for them on the event loop.
+    get_city_index()
+    for key_name in ("strict", "folded"):
+        group_cities_by_key(key_name)
     scheduler = create_scheduler(services)
     scheduler.start()
     yield

@@ -1,13 +1,12 @@
-from fastapi import APIRouter
-
 from aangan.account.deletion import delete_account
 from aangan.audit.models import AuditAction
 from aangan.audit.service import record_action
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.members.access import Administrator, SignedInAccount
 
-router = APIRouter(tags=["account"])
+router = create_router("account")
 
 
 @router.delete("/me", status_code=204)

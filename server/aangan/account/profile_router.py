@@ -1,7 +1,6 @@
-from fastapi import APIRouter
-
 from aangan.account.export import AccountExport, export_account
 from aangan.account.name_changes import refresh_dependent_records
+from aangan.core.routing import create_router
 from aangan.core.services import AppServices
 from aangan.members import profile_updates, profiles
 from aangan.members.access import SignedInAccount
@@ -9,11 +8,11 @@ from aangan.members.schemas import OwnProfile, ProfileCreate, ProfileUpdate
 from aangan.notifications.kinds import NotificationKind
 from aangan.notifications.service import notify_administrators
 
-router = APIRouter(prefix="/me", tags=["account"])
+router = create_router("account", prefix="/me")
 
 
 @router.get("")
-def get_own_profile(viewer: SignedInAccount, services: AppServices) -> OwnProfile:
+async def get_own_profile(viewer: SignedInAccount, services: AppServices) -> OwnProfile:
     with services.database.begin_read() as session:
         return profiles.get_own_profile(session, viewer.id)
 

@@ -1,4 +1,3 @@
-from fastapi import APIRouter
 from sqlalchemy import select
 
 from aangan.account.name_changes import refresh_dependent_records
@@ -6,13 +5,14 @@ from aangan.auth import codes, devices
 from aangan.auth.dependencies import ClientAddress
 from aangan.auth.schemas import CodeRequest, CodeVerification
 from aangan.core.concurrency import SLOW_REQUEST_LIMIT
+from aangan.core.routing import create_router
 from aangan.core.schemas import ApiModel, Id
 from aangan.core.services import AppServices
 from aangan.members.access import SignedInAccount, reject_suspended_status
 from aangan.members.models import Member, MemberStatus
 from aangan.members.phone_changes import change_phone
 
-router = APIRouter(tags=["auth"])
+router = create_router("auth")
 
 
 class SignInResult(ApiModel):

@@ -1,11 +1,10 @@
 from typing import Literal
 
-from fastapi import APIRouter
-
+from aangan.core.routing import create_router
 from aangan.core.schemas import ApiModel
 from aangan.core.services import AppServices
 
-router = APIRouter(tags=["association"])
+router = create_router("association")
 
 
 class Health(ApiModel):

@@ -2,8 +2,11 @@
 
 import secrets
 from datetime import datetime, timedelta
+from functools import lru_cache
 
 import jwt
+from fastapi.concurrency import run_in_threadpool
+from pydantic import SecretStr
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
@@ -34,27 +37,32 @@ def issue_token(session: Session, settings: Settings, account_id: int) -> str:
     return jwt.encode({"jti": token_id}, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def decode_token_id(settings: Settings, token: str) -> str:
+@lru_cache(maxsize=10_000)
+def decode_token_id(secret_key: SecretStr, token: str) -> str:
+    """Only the signature check is cached. Each request looks the token id up in the database."""
     try:
         claims = jwt.decode(
-            token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM], {"require": ["jti"]}
+            token, secret_key.get_secret_value(), [TOKEN_ALGORITHM], {"require": ["jti"]}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError(f"bearer token is invalid: {type(error).__name__}") from None
     return str(claims["jti"])
 
 
-def record_device_use(database: Database, device_id: int, last_used_at: datetime) -> None:
+def update_last_use(database: Database, device_id: int) -> None:
+    with database.begin_write() as session:
+        session.execute(
+            update(Device).where(Device.id == device_id).values(last_used_at=get_current_time())
+        )
+
+
+async def record_device_use(database: Database, device_id: int, last_used_at: datetime) -> None:
     """Extend the sign-in of `device_id`, or raise `UnauthenticatedError` if it has timed out."""
-    current_time = get_current_time()
-    idle_duration = current_time - last_used_at
+    idle_duration = get_current_time() - last_used_at
     if idle_duration >= DEVICE_IDLE_TIMEOUT:
         raise UnauthenticatedError(f"device was unused for {DEVICE_IDLE_TIMEOUT.days} days")
     if idle_duration >= LAST_USE_UPDATE_INTERVAL:
-        with database.begin_write() as session:
-            session.execute(
-                update(Device).where(Device.id == device_id).values(last_used_at=current_time)
-            )
+        await run_in_threadpool(update_last_use, database, device_id)
 
 
 def delete_device(session: Session, device_id: int) -> None:

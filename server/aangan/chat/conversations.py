@@ -14,13 +14,12 @@ from aangan.chat.schemas import ChatMessage, ConversationItem
 from aangan.core.json_arrays import is_in_json_array
 from aangan.core.pagination import AnyRow, KeysetQuery, Page, PageRequest
 from aangan.core.rate_limits import RateLimit, check_row_limit
-from aangan.core.records import fetch_row, has_record
+from aangan.core.records import fetch_row
 from aangan.media.service import format_optional_photo_url
 from aangan.members.models import Member
-from aangan.members.schemas import PublicMember
 from aangan.members.visibility import (
     BLOCK_PARTNER_IDS,
-    IS_ACTIVE_MEMBER,
+    IS_VISIBLE_MEMBER,
     VIEWER_ID,
     get_visible_members,
 )
@@ -61,6 +60,9 @@ DETAIL_STATEMENT = CONVERSATION_STATEMENT.where(IS_REQUESTED_CONVERSATION)
 PARTICIPANT_STATEMENT = select(Participant).where(
     IS_VISIBLE_PARTICIPATION, IS_REQUESTED_CONVERSATION
 )
+ALLOW_CHAT_STATEMENT = select(Member.allow_chat).where(
+    Member.id == bindparam("member_id"), IS_VISIBLE_MEMBER
+)
 LAST_MESSAGE_STATEMENT = select(Message.__table__).where(
     is_in_json_array(Message.id, "message_ids")
 )
@@ -72,7 +74,7 @@ UNREAD_COUNT_STATEMENT = (
 )
 
 
-def build_chat_message(message: Message | AnyRow) -> ChatMessage:
+def build_chat_message(message: AnyRow) -> ChatMessage:
     return ChatMessage(
         id=message.id,
         conversation_id=message.conversation_id,
@@ -139,17 +141,21 @@ def find_conversation_id(session: Session, member_id: int, partner_id: int) -> i
     )
 
 
+def can_chat(session: Session, viewer_id: int, member_id: int | None) -> bool:
+    parameters = {"viewer_id": viewer_id, "member_id": member_id}
+    return bool(session.connection().scalar(ALLOW_CHAT_STATEMENT, parameters))
+
+
 def require_own_chat(session: Session, member_id: int) -> None:
-    if not has_record(session, Member.id == member_id, Member.allow_chat, IS_ACTIVE_MEMBER):
+    if not can_chat(session, member_id, member_id):
         raise OwnChatDisabledError("the caller's allowChat is false")
 
 
-def require_chat_partner(session: Session, member_id: int, partner_id: int | None) -> PublicMember:
+def require_chat_partner(session: Session, member_id: int, partner_id: int | None) -> int:
     require_own_chat(session, member_id)
-    partner = get_visible_members(session, member_id, [partner_id]).get(partner_id)
-    if partner is None or not partner.allow_chat or partner_id == member_id:
+    if not partner_id or partner_id == member_id or not can_chat(session, member_id, partner_id):
         raise ChatUnavailableError("the other member cannot receive messages from the caller")
-    return partner
+    return partner_id
 
 
 def get_or_create_conversation(

@@ -1,9 +1,10 @@
 """Storing, listing and reading of messages."""
 
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import bindparam, func, insert, select, update
 from sqlalchemy.orm import Session
 
 from aangan.chat.conversations import (
+    IS_REQUESTED_CONVERSATION,
     IS_VISIBLE_PARTICIPATION,
     build_chat_message,
     get_participant,
@@ -28,6 +29,13 @@ MESSAGE_QUERY = KeysetQuery(
     {"after": Message.id > bindparam("after"), "before": Message.id < bindparam("before")},
     is_descending=True,
 )
+PARTNER_STATEMENT = select(Participant.partner_id).where(
+    IS_REQUESTED_CONVERSATION, Participant.member_id == bindparam("sender_id")
+)
+INSERT_STATEMENT = insert(Message).returning(Message.__table__)
+ACTIVITY_STATEMENT = update(Participant).where(
+    Participant.conversation_id == bindparam("active_id")
+)
 RESENT_MESSAGE_STATEMENT = select(Message.__table__).where(
     Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
 )
@@ -50,31 +58,22 @@ def store_message(
     session: Session, sender_id: int, outgoing: OutgoingMessage
 ) -> tuple[ChatMessage, int | None]:
     """Return the message and its recipient's id. A resend returns the stored message and None."""
-    stored_row = session.execute(
-        RESENT_MESSAGE_STATEMENT, {"sender_id": sender_id, "client_id": outgoing.client_id}
-    ).first()
-    if stored_row:
+    connection = session.connection()
+    values = {**outgoing.model_dump(exclude={"photo_url"}, by_alias=False), "sender_id": sender_id}
+    if stored_row := connection.execute(RESENT_MESSAGE_STATEMENT, values).first():
         return build_chat_message(stored_row), None
-    participant = session.get(Participant, (outgoing.conversation_id, sender_id))
-    recipient = require_chat_partner(
-        session, sender_id, participant.partner_id if participant else None
+    recipient_id = require_chat_partner(
+        session, sender_id, connection.scalar(PARTNER_STATEMENT, values)
     )
-    message = Message(
-        conversation_id=outgoing.conversation_id,
-        sender_id=sender_id,
-        client_id=outgoing.client_id,
-        text=outgoing.text,
-        photo_id=outgoing.photo_url
-        and attach_photo(session, outgoing.photo_url, sender_id, PhotoPurpose.MESSAGE),
+    if outgoing.photo_url:
+        values["photo_id"] = attach_photo(
+            session, outgoing.photo_url, sender_id, PhotoPurpose.MESSAGE
+        )
+    row = connection.execute(INSERT_STATEMENT, values).one()
+    connection.execute(
+        ACTIVITY_STATEMENT, {"active_id": row.conversation_id, "last_activity_at": row.created_at}
     )
-    session.add(message)
-    session.flush()
-    session.execute(
-        update(Participant)
-        .where(Participant.conversation_id == message.conversation_id)
-        .values(last_activity_at=message.created_at)
-    )
-    return build_chat_message(message), recipient.id
+    return build_chat_message(row), recipient_id
 
 
 def queue_message_push(

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from aangan.chat import conversations, messages
 from aangan.chat.schemas import (
@@ -11,11 +11,12 @@ from aangan.chat.schemas import (
     MessageListRequest,
 )
 from aangan.core.pagination import Page, PageParameters
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.members.access import ActiveMember
 
-router = APIRouter(prefix="/conversations", tags=["chat"])
+router = create_router("chat", prefix="/conversations")
 
 
 @router.post("")
@@ -28,7 +29,7 @@ def start_conversation(
 
 
 @router.get("")
-def list_conversations(
+async def list_conversations(
     page: PageParameters, viewer: ActiveMember, services: AppServices
 ) -> Page[ConversationItem]:
     with services.database.begin_read() as session:
@@ -36,13 +37,13 @@ def list_conversations(
 
 
 @router.get("/summary")
-def get_chat_summary(viewer: ActiveMember, services: AppServices) -> ChatSummary:
+async def get_chat_summary(viewer: ActiveMember, services: AppServices) -> ChatSummary:
     with services.database.begin_read() as session:
         return ChatSummary(unread_count=conversations.count_unread_messages(session, viewer.id))
 
 
 @router.get("/{conversation_id}")
-def get_conversation(
+async def get_conversation(
     conversation_id: Id, viewer: ActiveMember, services: AppServices
 ) -> ConversationItem:
     with services.database.begin_read() as session:
@@ -50,7 +51,7 @@ def get_conversation(
 
 
 @router.get("/{conversation_id}/messages")
-def list_messages(
+async def list_messages(
     conversation_id: Id,
     request: Annotated[MessageListRequest, Query()],
     viewer: ActiveMember,

@@ -2,14 +2,15 @@ import asyncio
 from contextlib import suppress
 from typing import Any
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException
 from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials
 
 from aangan.chat.frame_handlers import handle_frame
+from aangan.core.errors import ApiError
 from aangan.core.services import AppServices, Services
-from aangan.core.sockets import SocketConnection
-from aangan.members.access import require_active_member
+from aangan.core.sockets import ACCESS_CHANGED_CLOSE_CODE, SocketConnection
+from aangan.members.access import Viewer, require_active_member
 
 router = APIRouter()
 
@@ -27,14 +28,21 @@ async def send_frames(websocket: WebSocket, connection: SocketConnection) -> Non
             await websocket.send_text(await connection.frames.get())
 
 
-@router.websocket("/ws")
-async def serve_socket(websocket: WebSocket, services: AppServices) -> None:
+async def authenticate_handshake(websocket: WebSocket, services: Services) -> Viewer:
     scheme, _, token = websocket.headers.get("Authorization", "").partition(" ")
     credentials = HTTPAuthorizationCredentials(scheme=scheme, credentials=token)
-    viewer = await run_in_threadpool(require_active_member, services, credentials)
+    try:
+        return await require_active_member(services, credentials)
+    except ApiError as error:
+        raise WebSocketException(ACCESS_CHANGED_CLOSE_CODE, error.code) from None
+
+
+@router.websocket("/ws")
+async def serve_socket(websocket: WebSocket, services: AppServices) -> None:
+    viewer = await authenticate_handshake(websocket, services)
     with services.sockets.register_connection(viewer.id, viewer.device_id) as connection:
         # A revocation between the first check and the registration would not close this socket.
-        await run_in_threadpool(require_active_member, services, credentials)
+        await authenticate_handshake(websocket, services)
         await websocket.accept()
         tasks: list[asyncio.Future[Any]] = [
             asyncio.create_task(receive_frames(websocket, services, connection)),

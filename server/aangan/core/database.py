@@ -34,7 +34,7 @@ def create_sqlite_engine(
 
     @event.listens_for(engine, "begin")
     def begin_transaction(connection: Connection) -> None:
-        connection.exec_driver_sql(begin_statement)
+        connection.connection.cursor().execute(begin_statement)
 
     return engine
 
@@ -57,6 +57,11 @@ class Database:
 
     @contextmanager
     def begin_read(self) -> Iterator[Session]:
+        """A reader never waits for a lock, so an async handler may run a short, indexed read.
+
+        In a worker thread the same read is three times slower, since sqlite3 releases the GIL for
+        every row. Writes and unbounded reads belong in sync handlers.
+        """
         with Session(self.read_engine, autoflush=False) as session:
             yield session
 

@@ -1,6 +1,8 @@
 """The uvicorn process."""
 
+import gc
 import logging
+import sys
 
 import uvicorn
 from starlette.types import ASGIApp
@@ -14,6 +16,10 @@ logger = logging.getLogger(__name__)
 
 def run_server(app: ASGIApp, host: str, port: int, trusted_proxy: str | None = None) -> None:
     configure_logging()
+    # With the default of 5 ms, a CPU-bound thread would delay each row that SQLite returns.
+    sys.setswitchinterval(0.0002)
+    # Exempts the imported modules from garbage collection, whose pauses grow with the heap.
+    gc.freeze()
     logger.info("starting on %s:%d", host, port)
     uvicorn.run(
         app,

@@ -124,9 +124,12 @@ class KeysetQuery:
         filter_names = tuple(name for name in self._filters if parameters.get(name) is not None)
         statement = self._get_statement(filter_names, has_cursor=bool(cursor_values))
         cursor_parameters = dict(zip(self._cursor_names, cursor_values, strict=False))
-        return session.execute(
-            statement, {**parameters, **cursor_parameters, "row_limit": row_limit}
-        ).all()
+        # The connection skips the ORM's result processing, which column selects do not need.
+        return (
+            session.connection()
+            .execute(statement, {**parameters, **cursor_parameters, "row_limit": row_limit})
+            .all()
+        )
 
     def get_sort_values(self, row: AnyRow) -> tuple[Any, ...]:
         return tuple(row[-len(self._cursor_names) :])

@@ -29,7 +29,7 @@ from aangan.text_matching.terms import (
 )
 
 # Counting further would cost more than the better choice of a driving word saves.
-MAX_COUNTED_FREQUENCY = 500
+MAX_COUNTED_FREQUENCY = 200
 # Match level, sort key and document id.
 CURSOR_CODEC = CursorCodec([int, str, int])
 
@@ -71,7 +71,8 @@ def build_scan_filters(terms: Table) -> Filters:
         filters[f"group_{index}"] = exists().where(
             is_in_json_array(other_terms.c.term, f"group_{index}"),
             other_terms.c.sort_key == terms.c.sort_key,
-            other_terms.c.document_id == terms.c.document_id,
+            # With an equality, SQLite would probe the index on document_id, at random positions.
+            other_terms.c.document_id.between(terms.c.document_id, terms.c.document_id),
         )
     return filters
 

@@ -1,6 +1,5 @@
-from fastapi import APIRouter
-
 from aangan.core.pagination import Page, PageParameters
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.facilities import posts
@@ -8,11 +7,11 @@ from aangan.facilities.schemas import FacilityPostCreate, FacilityPostItem, Faci
 from aangan.facilities.service import get_editable_facility
 from aangan.members.access import ActiveMember, FacilityEditor
 
-router = APIRouter(prefix="/facilities/{facility_id}/posts", tags=["facilities"])
+router = create_router("facilities", prefix="/facilities/{facility_id}/posts")
 
 
 @router.get("")
-def list_facility_posts(
+async def list_facility_posts(
     facility_id: Id, page: PageParameters, _viewer: ActiveMember, services: AppServices
 ) -> Page[FacilityPostItem]:
     with services.database.begin_read() as session:
@@ -20,7 +19,7 @@ def list_facility_posts(
 
 
 @router.get("/{post_id}")
-def get_facility_post(
+async def get_facility_post(
     facility_id: Id, post_id: Id, _viewer: ActiveMember, services: AppServices
 ) -> FacilityPostItem:
     with services.database.begin_read() as session:

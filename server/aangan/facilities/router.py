@@ -1,11 +1,12 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from aangan.audit.models import AuditAction
 from aangan.audit.service import record_action
 from aangan.core.pagination import Page
 from aangan.core.records import get_record
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id, SearchText
 from aangan.core.services import AppServices
 from aangan.facilities import service
@@ -22,13 +23,13 @@ from aangan.gazetteer.locations import search_locations
 from aangan.gazetteer.schemas import Location
 from aangan.members.access import ActiveMember, Administrator, FacilityEditor
 
-router = APIRouter(prefix="/facilities", tags=["facilities"])
+router = create_router("facilities", prefix="/facilities")
 
 ListParameters = Annotated[FacilityListRequest, Query()]
 
 
 @router.get("")
-def list_facilities(
+async def list_facilities(
     request: ListParameters, _viewer: ActiveMember, services: AppServices
 ) -> Page[FacilitySummary]:
     with services.database.begin_read() as session:
@@ -36,7 +37,7 @@ def list_facilities(
 
 
 @router.get("/map")
-def list_facility_pins(
+async def list_facility_pins(
     request: ListParameters, _viewer: ActiveMember, services: AppServices
 ) -> Page[FacilityPin]:
     """Ignores `limit`, since a map shows every match."""
@@ -51,7 +52,9 @@ def search_facility_locations(_viewer: FacilityEditor, q: SearchText = "") -> Pa
 
 
 @router.get("/{facility_id}")
-def get_facility(facility_id: Id, _viewer: ActiveMember, services: AppServices) -> FacilityDetail:
+async def get_facility(
+    facility_id: Id, _viewer: ActiveMember, services: AppServices
+) -> FacilityDetail:
     with services.database.begin_read() as session:
         return service.get_facility(session, facility_id)
 

@@ -1,9 +1,8 @@
 from datetime import timedelta
 
-from fastapi import APIRouter
-
 from aangan.core.errors import NotFoundError
 from aangan.core.rate_limits import RateLimit
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.families import listing, service
@@ -19,11 +18,13 @@ from aangan.members.access import ActiveMember
 
 INVITATION_LIMIT = RateLimit("family invitations per day", 50, timedelta(days=1))
 
-router = APIRouter(tags=["families"])
+router = create_router("families")
 
 
 @router.get("/members/{member_id}/family")
-def get_member_family(member_id: Id, viewer: ActiveMember, services: AppServices) -> FamilyListing:
+async def get_member_family(
+    member_id: Id, viewer: ActiveMember, services: AppServices
+) -> FamilyListing:
     with services.database.begin_read() as session:
         family = listing.get_family_listing(session, viewer.id, member_id)
     if family is None:
@@ -32,7 +33,7 @@ def get_member_family(member_id: Id, viewer: ActiveMember, services: AppServices
 
 
 @router.get("/me/family")
-def get_own_family(viewer: ActiveMember, services: AppServices) -> OwnFamily:
+async def get_own_family(viewer: ActiveMember, services: AppServices) -> OwnFamily:
     with services.database.begin_read() as session:
         return listing.get_own_family(session, viewer.id)
 

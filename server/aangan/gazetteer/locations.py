@@ -6,7 +6,7 @@ from typing import NamedTuple
 from aangan.core.schemas import LocalizedNames
 from aangan.gazetteer.places import get_state_names, read_data_rows
 from aangan.gazetteer.schemas import Location
-from aangan.gazetteer.service import get_city_index
+from aangan.gazetteer.service import search_cities
 from aangan.text_matching.memory_index import MemoryIndex
 from aangan.text_matching.normalization import split_words
 from aangan.text_matching.phonetics import compute_name_keys
@@ -62,7 +62,7 @@ def search_locations(search_text: str) -> list[Location]:
         Location(
             names=city.names, state_names=get_state_names()[city.state], lat=city.lat, lng=city.lng
         )
-        for city in get_city_index().search_items(search_text, MAX_TOWN_COUNT)
+        for city in search_cities(search_text, MAX_TOWN_COUNT)
     ]
     initial_sound = get_initial_sound(search_text)
     if len(search_text) < 3 or not "a" <= initial_sound <= "z":

@@ -1,6 +1,7 @@
 """Resolution and suggestion of city names."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from functools import cache, lru_cache
 from typing import Any, Protocol
 
@@ -56,6 +57,11 @@ def resolve_city_key(city_text: str, state: str | None) -> str:
 @cache
 def get_city_index() -> MemoryIndex[City]:
     return MemoryIndex((city, city.spellings) for city in get_cities().values())
+
+
+@lru_cache(maxsize=4096)
+def search_cities(search_text: str, limit: int) -> Sequence[City]:
+    return get_city_index().search_items(search_text, limit)
 
 
 def compute_city_terms(row: PlaceRow) -> set[str]:

@@ -1,5 +1,7 @@
 """Geohash encoding, and the prefixes that cover a circle."""
 
+from collections.abc import Sequence
+from functools import lru_cache
 from itertools import product, zip_longest
 from math import asin, cos, degrees, floor, radians, sin
 
@@ -42,7 +44,8 @@ def encode_geohash(lat: float, lng: float, precision: int) -> str:
     return grid.encode_cell(grid.get_row(lat), grid.get_column(lng))
 
 
-def list_covering_prefixes(lat: float, lng: float, radius_km: float) -> list[str]:
+@lru_cache(maxsize=1024)
+def list_covering_prefixes(lat: float, lng: float, radius_km: float) -> Sequence[str]:
     """Return the finest cells, at most `MAX_COVER_CELL_COUNT`, that cover the circle."""
     angular_radius = radius_km / EARTH_RADIUS_KM
     lat_span = degrees(angular_radius)

@@ -1,8 +1,9 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from aangan.core.pagination import Page
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.matrimony import inbox, interests, profiles, search
@@ -20,11 +21,13 @@ from aangan.matrimony.schemas import (
 from aangan.matrimony.visibility import get_match_profile
 from aangan.members.access import ActiveMember
 
-router = APIRouter(prefix="/matrimony", tags=["matrimony"])
+router = create_router("matrimony", prefix="/matrimony")
 
 
 @router.get("/profiles")
-def list_own_matrimony_profiles(viewer: ActiveMember, services: AppServices) -> Page[MatchProfile]:
+async def list_own_matrimony_profiles(
+    viewer: ActiveMember, services: AppServices
+) -> Page[MatchProfile]:
     with services.database.begin_read() as session:
         return Page(items=profiles.list_own_profiles(session, viewer.id), next_cursor=None)
 
@@ -39,7 +42,7 @@ def create_matrimony_profile(
 
 
 @router.get("/profiles/{profile_id}")
-def get_matrimony_profile(
+async def get_matrimony_profile(
     profile_id: Id, viewer: ActiveMember, services: AppServices
 ) -> MatchProfile:
     with services.database.begin_read() as session:
@@ -63,7 +66,7 @@ def delete_matrimony_profile(profile_id: Id, viewer: ActiveMember, services: App
 
 
 @router.get("/search")
-def search_matches(
+async def search_matches(
     request: Annotated[MatchSearchRequest, Query()], viewer: ActiveMember, services: AppServices
 ) -> Page[MatchProfile]:
     """`q` matches family details and preferences."""
@@ -72,7 +75,7 @@ def search_matches(
 
 
 @router.get("/summary")
-def get_matrimony_summary(viewer: ActiveMember, services: AppServices) -> MatrimonySummary:
+async def get_matrimony_summary(viewer: ActiveMember, services: AppServices) -> MatrimonySummary:
     with services.database.begin_read() as session:
         return MatrimonySummary(
             pending_interest_count=inbox.count_pending_interests(session, viewer.id)
@@ -80,7 +83,7 @@ def get_matrimony_summary(viewer: ActiveMember, services: AppServices) -> Matrim
 
 
 @router.get("/interests")
-def list_interests(
+async def list_interests(
     request: Annotated[InterestListRequest, Query()], viewer: ActiveMember, services: AppServices
 ) -> Page[InterestItem]:
     with services.database.begin_read() as session:

@@ -1,11 +1,12 @@
 from typing import Annotated, Literal
 
-from fastapi import APIRouter, Query, Response, UploadFile
+from fastapi import Query, Response, UploadFile
 
 from aangan.audit.models import AuditAction
 from aangan.audit.service import record_action
 from aangan.core.pagination import Page
 from aangan.core.records import get_record
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.member_imports import listing
@@ -23,7 +24,7 @@ from aangan.member_imports.schemas import (
 from aangan.member_imports.workbooks import write_export, write_template
 from aangan.members.access import Administrator, SignedInAccount
 
-router = APIRouter(tags=["member_imports"])
+router = create_router("member_imports")
 
 
 class WorkbookResponse(Response):

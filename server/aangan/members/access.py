@@ -49,14 +49,15 @@ def reject_suspended_status(status: MemberStatus | None) -> None:
         raise AccountSuspendedError("account is suspended")
 
 
-def authenticate_token(services: Services, token: str) -> Viewer:
-    token_id = decode_token_id(services.settings, token)
-    with services.database.begin_read() as session:
-        row = session.execute(VIEWER_STATEMENT, {"token_id": token_id}).first()
+async def authenticate_token(services: Services, token: str) -> Viewer:
+    token_id = decode_token_id(services.settings.secret_key, token)
+    # Every request runs this, and a session would cost more than the query.
+    with services.database.read_engine.connect() as connection:
+        row = connection.execute(VIEWER_STATEMENT, {"token_id": token_id}).first()
     if row is None:
         raise UnauthenticatedError("bearer token is revoked")
     reject_suspended_status(row.status)
-    record_device_use(services.database, row.id, row.last_used_at)
+    await record_device_use(services.database, row.id, row.last_used_at)
     is_active = row.status is MemberStatus.ACTIVE
     return Viewer(
         id=row.account_id,
@@ -67,28 +68,28 @@ def authenticate_token(services: Services, token: str) -> Viewer:
     )
 
 
-def require_account(services: AppServices, credentials: BearerCredentials) -> Viewer:
+async def require_account(services: AppServices, credentials: BearerCredentials) -> Viewer:
     if credentials is None:
         raise UnauthenticatedError("Authorization header has no bearer token")
-    return authenticate_token(services, credentials.credentials)
+    return await authenticate_token(services, credentials.credentials)
 
 
-def require_active_member(services: AppServices, credentials: BearerCredentials) -> Viewer:
-    viewer = require_account(services, credentials)
+async def require_active_member(services: AppServices, credentials: BearerCredentials) -> Viewer:
+    viewer = await require_account(services, credentials)
     if not viewer.is_active:
         raise MembershipRequiredError("route requires member status active")
     return viewer
 
 
-def require_administrator(services: AppServices, credentials: BearerCredentials) -> Viewer:
-    viewer = require_active_member(services, credentials)
+async def require_administrator(services: AppServices, credentials: BearerCredentials) -> Viewer:
+    viewer = await require_active_member(services, credentials)
     if not viewer.is_administrator:
         raise ForbiddenError("route requires role admin")
     return viewer
 
 
-def require_facility_editor(services: AppServices, credentials: BearerCredentials) -> Viewer:
-    viewer = require_active_member(services, credentials)
+async def require_facility_editor(services: AppServices, credentials: BearerCredentials) -> Viewer:
+    viewer = await require_active_member(services, credentials)
     if not (viewer.is_administrator or viewer.is_representative):
         raise ForbiddenError("route requires role rep or admin")
     return viewer

@@ -9,11 +9,11 @@ from aangan.gazetteer.service import compute_city_terms, find_city_keys
 from aangan.gotras.models import Gotra
 from aangan.gotras.schemas import GotraOption
 from aangan.gotras.service import find_gotra_id, search_gotras
-from aangan.members.models import MEMBER_SEARCH_INDEX, Member
+from aangan.members.models import MEMBER_SEARCH_INDEX, Member, MemberStatus
 from aangan.members.schemas import DirectoryRequest, PublicMember
 from aangan.members.visibility import (
+    BLOCK_PARTNER_IDS,
     IS_ACTIVE_MEMBER,
-    IS_VISIBLE_MEMBER,
     VISIBLE_MEMBER_STATEMENT,
     build_public_member,
 )
@@ -30,7 +30,20 @@ DIRECTORY_QUERY = SearchQuery(
     },
     find_city_keys,
 )
-COUNT_STATEMENT = select(func.count()).select_from(Member).where(IS_VISIBLE_MEMBER)
+MEMBER_COUNT = select(func.count()).select_from(Member)
+# SQLite counts a whole table by pages but a filtered one by rows, so the few others are subtracted.
+ACTIVE_MEMBER_COUNT = (
+    MEMBER_COUNT.scalar_subquery()
+    - MEMBER_COUNT.where(
+        Member.status.in_(sorted(set(MemberStatus) - {MemberStatus.ACTIVE}))
+    ).scalar_subquery()
+)
+COUNT_STATEMENT = select(
+    ACTIVE_MEMBER_COUNT
+    - MEMBER_COUNT.where(
+        Member.id.in_(BLOCK_PARTNER_IDS), IS_ACTIVE_MEMBER.is_(True)
+    ).scalar_subquery()
+)
 
 
 def compute_member_terms(member: Member) -> set[str]:
@@ -54,7 +67,7 @@ def list_members(session: Session, viewer_id: int, request: DirectoryRequest) ->
 
 
 def count_visible_members(session: Session, viewer_id: int) -> int:
-    return session.execute(COUNT_STATEMENT, {"viewer_id": viewer_id}).scalar_one()
+    return int(session.execute(COUNT_STATEMENT, {"viewer_id": viewer_id}).scalar_one())
 
 
 def list_gotras(session: Session, search_text: str) -> list[GotraOption]:

@@ -89,13 +89,16 @@ def update_profile(session: Session, account_id: int, update: ProfileUpdate) -> 
     member = session.get(Member, account_id)
     if member is None:
         raise ProfileNotFoundError(f"account {account_id} has no profile")
-    if update.model_fields_set & Identity.model_fields.keys():
+    changes_identity = update.model_fields_set & Identity.model_fields.keys()
+    if changes_identity:
         apply_identity(session, member, update.get_changes())
         is_resubmission = member.status is MemberStatus.REJECTED
         if is_resubmission:
             member.status = MemberStatus.PENDING
             member.status_reason = None
             member.submitted_at = get_current_time()
+    showed_city = member.shows_city
     apply_preferences(session, member, update)
-    index_member(session, member)
+    if changes_identity or member.shows_city != showed_city:
+        index_member(session, member)
     return is_resubmission

@@ -59,7 +59,11 @@ PUBLIC_MEMBER_STATEMENT = (
     .outerjoin(Gotra, Gotra.id == Member.gotra_id)
 )
 VISIBLE_MEMBER_STATEMENT = PUBLIC_MEMBER_STATEMENT.where(IS_VISIBLE_MEMBER)
-MEMBER_BATCH_STATEMENT = VISIBLE_MEMBER_STATEMENT.where(is_in_json_array(Member.id, "member_ids"))
+MEMBER_BATCH_STATEMENT = PUBLIC_MEMBER_STATEMENT.where(
+    is_in_json_array(Member.id, "member_ids"),
+    # IS TRUE hides the status index from the planner, which would otherwise scan it.
+    IS_VISIBLE_MEMBER.is_(True),
+)
 MEMBER_DETAIL_STATEMENT = VISIBLE_MEMBER_STATEMENT.where(Member.id == bindparam("member_id"))
 
 

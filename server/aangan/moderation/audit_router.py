@@ -1,8 +1,8 @@
-from fastapi import APIRouter
 from sqlalchemy import select
 
 from aangan.audit.models import AuditEntry
 from aangan.core.pagination import KeysetQuery, Page, PageParameters
+from aangan.core.routing import create_router
 from aangan.core.services import AppServices
 from aangan.members.access import Administrator
 from aangan.members.profiles import select_member_name
@@ -18,11 +18,11 @@ AUDIT_QUERY = KeysetQuery(
     is_descending=True,
 )
 
-router = APIRouter(tags=["moderation"])
+router = create_router("moderation")
 
 
 @router.get("/admin/audit-entries")
-def list_audit_entries(
+async def list_audit_entries(
     page: PageParameters, _viewer: Administrator, services: AppServices
 ) -> Page[AuditItem]:
     with services.database.begin_read() as session:

@@ -1,10 +1,10 @@
-from fastapi import APIRouter
 from sqlalchemy import delete, select
 
 from aangan.chat.conversations import find_conversation_id
 from aangan.chat.frames import BlockedConversation, BlockedFrame
 from aangan.core.errors import InvalidFieldsError
 from aangan.core.pagination import KeysetQuery, Page, PageParameters
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.members.access import ActiveMember
@@ -19,11 +19,11 @@ BLOCKED_MEMBER_QUERY = KeysetQuery(
     [Member.sort_name, Member.id],
 )
 
-router = APIRouter(prefix="/me/blocks", tags=["moderation"])
+router = create_router("moderation", prefix="/me/blocks")
 
 
 @router.get("")
-def list_blocked_members(
+async def list_blocked_members(
     page: PageParameters, viewer: ActiveMember, services: AppServices
 ) -> Page[MemberReference]:
     with services.database.begin_read() as session:

@@ -1,11 +1,11 @@
 from collections import defaultdict
 
-from fastapi import APIRouter
 from sqlalchemy import func, select
 
 from aangan.audit.models import AuditAction
 from aangan.audit.service import record_action
 from aangan.core.pagination import Page
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id, SearchText
 from aangan.core.services import AppServices
 from aangan.gotras import service
@@ -21,7 +21,7 @@ SPELLING_STATEMENT = select(
     select(func.count()).where(Member.gotra_spelling_id == GotraSpelling.id).label("member_count"),
 ).order_by(GotraSpelling.id)
 
-router = APIRouter(prefix="/admin", tags=["moderation"])
+router = create_router("moderation", prefix="/admin")
 
 
 @router.get("/gotras")

@@ -1,10 +1,11 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 from sqlalchemy import select
 
 from aangan.core.pagination import Page, PageParameters
 from aangan.core.records import get_record
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.members.access import Administrator
@@ -28,11 +29,11 @@ from aangan.moderation.schemas import (
 APPROVAL_BATCH_SIZE = 25
 ACCESS_FIELD_NAMES = {"status", "phone", "roles"}
 
-router = APIRouter(prefix="/admin", tags=["moderation"])
+router = create_router("moderation", prefix="/admin")
 
 
 @router.get("/applicants")
-def list_applicants(
+async def list_applicants(
     page: PageParameters, _viewer: Administrator, services: AppServices
 ) -> Page[AdminProfile]:
     with services.database.begin_read() as session:
@@ -40,7 +41,7 @@ def list_applicants(
 
 
 @router.get("/members")
-def search_member_profiles(
+async def search_member_profiles(
     request: Annotated[AdminMemberRequest, Query()], _viewer: Administrator, services: AppServices
 ) -> Page[AdminProfile]:
     """`q` is a name or a mobile number."""
@@ -49,7 +50,7 @@ def search_member_profiles(
 
 
 @router.get("/members/{member_id}")
-def get_member_profile(
+async def get_member_profile(
     member_id: Id, _viewer: Administrator, services: AppServices
 ) -> AdminProfile:
     with services.database.begin_read() as session:

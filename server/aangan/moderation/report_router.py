@@ -1,7 +1,7 @@
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 from sqlalchemy import JSON, bindparam, func, select
 
 from aangan.audit.models import AuditAction
@@ -9,6 +9,7 @@ from aangan.audit.service import record_action
 from aangan.core.pagination import KeysetQuery, Page
 from aangan.core.rate_limits import RateLimit, check_row_limit
 from aangan.core.records import get_record, set_attributes
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.matrimony.models import MatrimonyProfile
@@ -48,7 +49,7 @@ REPORT_QUERY = KeysetQuery(
     is_descending=True,
 )
 
-router = APIRouter(tags=["moderation"])
+router = create_router("moderation")
 
 
 @router.post("/reports", status_code=201)
@@ -75,7 +76,7 @@ def create_report(body: ReportCreate, viewer: ActiveMember, services: AppService
 
 
 @router.get("/admin/reports")
-def list_reports(
+async def list_reports(
     request: Annotated[ReportListRequest, Query()], _viewer: Administrator, services: AppServices
 ) -> Page[ReportItem]:
     with services.database.begin_read() as session:

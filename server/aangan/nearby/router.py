@@ -1,18 +1,19 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from aangan.core.pagination import Page
+from aangan.core.routing import create_router
 from aangan.core.services import AppServices
 from aangan.members.access import ActiveMember
 from aangan.nearby import service
 from aangan.nearby.schemas import Circle, NearbyMap, NearbyMember, NearbyRequest
 
-router = APIRouter(prefix="/members/nearby", tags=["nearby"])
+router = create_router("nearby", prefix="/members/nearby")
 
 
 @router.get("")
-def list_nearby_members(
+async def list_nearby_members(
     request: Annotated[NearbyRequest, Query()], viewer: ActiveMember, services: AppServices
 ) -> Page[NearbyMember]:
     with services.database.begin_read() as session:
@@ -20,7 +21,7 @@ def list_nearby_members(
 
 
 @router.get("/map")
-def get_nearby_map(
+async def get_nearby_map(
     circle: Annotated[Circle, Query()], viewer: ActiveMember, services: AppServices
 ) -> NearbyMap:
     with services.database.begin_read() as session:

@@ -67,12 +67,12 @@ def list_positions(
 ) -> list[Position]:
     """Return the occupied positions within `radius_km`, nearest first."""
     prefixes = [geohash] if geohash else list_covering_prefixes(center.lat, center.lng, radius_km)
-    rows = session.execute(
+    rows = session.connection().execute(
         POSITION_STATEMENT, {"viewer_id": viewer_id, "prefixes": json.dumps(prefixes)}
     )
     positions = (
-        Position(calculate_distance_km(center.lat, center.lng, row.lat, row.lng), *row)
-        for row in rows
+        Position(calculate_distance_km(center.lat, center.lng, lat, lng), cell, lat, lng, count)
+        for cell, lat, lng, count in rows.all()
     )
     return sorted(position for position in positions if position.distance_km <= radius_km)
 
@@ -136,5 +136,5 @@ def get_nearby_map(session: Session, viewer_id: int, circle: Circle) -> NearbyMa
     positions = list_positions(session, viewer_id, circle, circle.radius)
     member_count = sum(position.member_count for position in positions)
     return NearbyMap.model_validate(
-        {"member_count": member_count, "positions": [position._asdict() for position in positions]}
+        {"member_count": member_count, "positions": positions}, from_attributes=True
     )

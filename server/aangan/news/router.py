@@ -1,8 +1,9 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from aangan.core.pagination import Page, PageParameters
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.members.access import ActiveMember, Administrator
@@ -18,11 +19,11 @@ from aangan.news.schemas import (
     UpcomingEvents,
 )
 
-router = APIRouter(prefix="/posts", tags=["news"])
+router = create_router("news", prefix="/posts")
 
 
 @router.get("")
-def list_posts(
+async def list_posts(
     request: Annotated[PostListRequest, Query()], _viewer: ActiveMember, services: AppServices
 ) -> Page[PostSummary]:
     with services.database.begin_read() as session:
@@ -30,13 +31,13 @@ def list_posts(
 
 
 @router.get("/upcoming")
-def get_upcoming_events(_viewer: ActiveMember, services: AppServices) -> UpcomingEvents:
+async def get_upcoming_events(_viewer: ActiveMember, services: AppServices) -> UpcomingEvents:
     with services.database.begin_read() as session:
         return service.get_upcoming_events(session)
 
 
 @router.get("/{post_id}")
-def get_post(post_id: Id, viewer: ActiveMember, services: AppServices) -> PostDetail:
+async def get_post(post_id: Id, viewer: ActiveMember, services: AppServices) -> PostDetail:
     with services.database.begin_read() as session:
         return service.get_post(session, viewer.id, post_id)
 

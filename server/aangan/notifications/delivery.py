@@ -25,6 +25,8 @@ from aangan.notifications.models import Channel, Delivery, Notification, PushReg
 BATCH_SIZE = 50
 # The scheduler starts the next run, so a shutdown never waits for a whole broadcast.
 MAX_RUN_SECONDS = 5
+# Leaves most of the interpreter's time to requests during a broadcast.
+BROADCAST_PAUSE_SECONDS = 0.005
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (10, 60, 600, 3600)]
 
 logger = logging.getLogger(__name__)
@@ -131,6 +133,7 @@ def deliver_broadcast_batch(services: Services) -> bool:
         is_delivered = attempt_delivery(services, broadcast, cursor, Channel.PUSH)
         if not is_delivered:
             break
+        time.sleep(BROADCAST_PAUSE_SECONDS)
     with services.database.begin_write() as session:
         # The post or the member may have been deleted during the batch.
         stored_broadcast = session.get(Notification, broadcast.id)

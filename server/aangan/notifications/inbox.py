@@ -16,13 +16,20 @@ LAST_READ_ID = (
     select(Member.last_read_notification_id).where(Member.id == VIEWER_ID).scalar_subquery()
 )
 JOINED_AT = select(Member.created_at).where(Member.id == VIEWER_ID).scalar_subquery()
+# Older posts are in News.
+RECENT_BROADCAST_IDS = (
+    select(Notification.id)
+    .where(Notification.recipient_id.is_(None))
+    .order_by(Notification.id.desc())
+    .limit(50)
+)
 IS_LISTED = or_(
     # Messages are pushed, but the Chat tab is their list.
     and_(
         Notification.recipient_id == VIEWER_ID,
         Notification.kind != NotificationKind.MESSAGE_RECEIVED,
     ),
-    and_(Notification.recipient_id.is_(None), Notification.created_at >= JOINED_AT),
+    and_(Notification.id.in_(RECENT_BROADCAST_IDS), Notification.created_at >= JOINED_AT),
 )
 LIST_QUERY = KeysetQuery(
     select(Notification.__table__, (Notification.id <= LAST_READ_ID).label("is_read")).where(

@@ -1,10 +1,10 @@
 import logging
 
-from fastapi import APIRouter
 from sqlalchemy import delete
 
 from aangan.core.pagination import Page, PageParameters
 from aangan.core.push import PushToken, PushUnavailableError
+from aangan.core.routing import create_router
 from aangan.core.services import AppServices
 from aangan.members.access import ActiveMember
 from aangan.notifications import inbox
@@ -16,11 +16,11 @@ from aangan.notifications.schemas import (
 )
 
 logger = logging.getLogger(__name__)
-router = APIRouter(tags=["notifications"])
+router = create_router("notifications")
 
 
 @router.get("/notifications")
-def list_notifications(
+async def list_notifications(
     page: PageParameters, viewer: ActiveMember, services: AppServices
 ) -> Page[NotificationItem]:
     with services.database.begin_read() as session:
@@ -28,7 +28,9 @@ def list_notifications(
 
 
 @router.get("/notifications/summary")
-def get_notification_summary(viewer: ActiveMember, services: AppServices) -> NotificationSummary:
+async def get_notification_summary(
+    viewer: ActiveMember, services: AppServices
+) -> NotificationSummary:
     with services.database.begin_read() as session:
         return NotificationSummary(
             unread_count=inbox.count_unread_notifications(session, viewer.id)

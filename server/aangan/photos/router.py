@@ -1,7 +1,7 @@
 from collections.abc import Callable
 from datetime import timedelta
 
-from fastapi import APIRouter, UploadFile
+from fastapi import UploadFile
 from fastapi.responses import FileResponse
 from sqlalchemy.orm import Session
 
@@ -10,6 +10,7 @@ from aangan.core.concurrency import SLOW_REQUEST_LIMIT
 from aangan.core.errors import NotFoundError
 from aangan.core.rate_limits import RateLimit
 from aangan.core.records import has_record
+from aangan.core.routing import create_router
 from aangan.core.schemas import ApiModel
 from aangan.core.services import AppServices
 from aangan.facilities import service as facility_service
@@ -33,7 +34,7 @@ ACCESS_RULES: dict[PhotoPurpose, Callable[[Session, Viewer, str], bool]] = {
     PhotoPurpose.MESSAGE: chat_messages.can_view_photo,
 }
 
-router = APIRouter(prefix="/media", tags=["photos"])
+router = create_router("photos", prefix="/media")
 
 
 class UploadedPhoto(ApiModel):
@@ -64,7 +65,7 @@ def upload_photo(file: UploadFile, viewer: SignedInAccount, services: AppService
 
 
 @router.get("/{photo_id}", response_class=FileResponse)
-def download_photo(
+async def download_photo(
     photo_id: str, viewer: SignedInAccount, services: AppServices, size: PhotoSize = PhotoSize.FULL
 ) -> FileResponse:
     with services.database.begin_read() as session:

@@ -1,9 +1,10 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 from sqlalchemy import delete
 
 from aangan.core.pagination import Page
+from aangan.core.routing import create_router
 from aangan.core.schemas import Id
 from aangan.core.services import AppServices
 from aangan.members.access import ActiveMember
@@ -11,11 +12,11 @@ from aangan.professionals import service
 from aangan.professionals.models import ProfessionalProfile
 from aangan.professionals.schemas import Professional, ProfessionalDetails, ProfessionalListRequest
 
-router = APIRouter(tags=["professionals"])
+router = create_router("professionals")
 
 
 @router.get("/professionals")
-def search_professionals(
+async def search_professionals(
     request: Annotated[ProfessionalListRequest, Query()],
     viewer: ActiveMember,
     services: AppServices,
@@ -25,7 +26,9 @@ def search_professionals(
 
 
 @router.get("/professionals/{member_id}")
-def get_professional(member_id: Id, viewer: ActiveMember, services: AppServices) -> Professional:
+async def get_professional(
+    member_id: Id, viewer: ActiveMember, services: AppServices
+) -> Professional:
     with services.database.begin_read() as session:
         return service.get_professional(session, viewer.id, member_id)
 

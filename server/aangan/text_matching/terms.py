@@ -1,6 +1,7 @@
 """The terms under which a text is indexed, and those that a search looks up."""
 
 from collections.abc import Callable, Iterable, Iterator
+from functools import lru_cache
 from itertools import pairwise
 from typing import NamedTuple
 
@@ -30,6 +31,7 @@ class WordTerms(NamedTuple):
     folded_prefix: str
 
 
+@lru_cache(maxsize=1024)
 def compute_word_terms(word: str) -> WordTerms:
     word = word[:MAX_WORD_LENGTH]
     keys = compute_phonetic_keys(word)
