@@ -44,7 +44,7 @@ async function captureScenario(browser, preview, variant, scenario) {
   const context = await browser.newContext({
     viewport: { width: variant.width, height: variant.height },
     colorScheme: variant.colorScheme,
-    deviceScaleFactor: 2,
+
     timezoneId: 'Asia/Kolkata',
     storageState: { origins: [{ origin: preview.appUrl, localStorage }] },
     ...scenario.contextOptions,
@@ -69,8 +69,9 @@ async function captureScenario(browser, preview, variant, scenario) {
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, variant.name, `${scenario.name}.png`),
   });
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await context.close();
-  return scenario.expectsErrors ? [] : problems;
+  return problems;
 }
 
 async function main() {
@@ -83,7 +84,10 @@ async function main() {
   const variants = VARIANTS.filter(({ name }) => name.match(options.variant));
   const tasks = scenarios.flatMap((scenario) => variants.map((variant) => ({ scenario, variant })));
 
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu'],
+  });
   const preview = await startPreview();
   const taskIterator = tasks.values();
   async function runWorker() {

@@ -4,6 +4,7 @@ const path = require('node:path');
 
 const { ROOT_DIRECTORY, waitUntil } = require('../scripts/processes');
 
+const LONG_NAME = 'Venkatanarasimharajuvaripeta Lakshminarayan';
 const BUNDLE_TIMEOUT_MS = 300_000;
 const ACTION_TIMEOUT_MS = 20_000;
 // Covers the search debounce and the sheet animation.
@@ -88,6 +89,15 @@ function createDriver(page, preview, language) {
       await page.mouse.move(8, 400);
       await page.mouse.wheel(0, 5000);
     },
+    lengthenNames: () =>
+      page.route(matchApiPath('(?!/media).*'), async (route) => {
+        const response = await route.fetch();
+        const body = (await response.text()).replace(
+          /"(name|title|fatherName|venue)":"/g,
+          `$&${LONG_NAME} `,
+        );
+        await route.fulfill({ response, body });
+      }),
     delayResponse: (pattern) => page.route(matchApiPath(pattern), () => {}),
     replaceResponse: (pattern, json, status = 200) =>
       page.route(matchApiPath(pattern), (route) => route.fulfill({ status, json })),

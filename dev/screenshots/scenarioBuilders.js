@@ -30,6 +30,7 @@ function createDetailStates(apiPath) {
       prepare: (driver) => driver.replaceResponse(apiPath, { code: 'internal_error' }, 500),
       interact: (driver) => driver.waitForText('states.errorTitle'),
     },
+    'long-names': { prepare: (driver) => driver.lengthenNames() },
     offline: (driver) => driver.disconnectNetwork(),
   };
 }

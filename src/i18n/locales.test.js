@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+
 import constraints from '../api/constraints.json';
 import { i18n } from './index';
 
@@ -24,6 +26,21 @@ test.each([
   ['ErrorCode', 'errors'],
   ['Gender', 'genders'],
   ['MemberStatus', 'statuses'],
+  ['AuditAction', 'admin.actions'],
+  ['CommitteeRole', 'facilities.roles'],
+  ['CreatedFor', 'matrimony.managers'],
+  ['CreatedFor', 'matrimony.subjects'],
+  ['FacilityPostKind', 'facilities.postKinds'],
+  ['FacilityType', 'facilities.types'],
+  ['MaritalStatus', 'matrimony.maritalStatuses'],
+  ['Offer', 'professionals.offers'],
+  ['PostCategory', 'news.categories'],
+  ['ProfessionalCategory', 'professionals.categories'],
+  ['Relation', 'families.relations'],
+  ['Relation', 'families.relationsTo'],
+  ['ReportCategory', 'safety.categories'],
+  ['ReportTarget', 'admin.reportTargets'],
+  ['RowProblem', 'memberList.problems'],
 ])('every %s of the server has a translation', (enumName, keyPrefix) => {
   const keys = Object.keys(getPlaceholdersByKey('en')).map((key) =>
     key.replace(PLURAL_SUFFIX_PATTERN, ''),
@@ -32,4 +49,17 @@ test.each([
     (value) => !keys.includes(`${keyPrefix}.${value}`),
   );
   expect(untranslatedValues).toEqual([]);
+});
+
+test('every literal key in the source has a translation', () => {
+  const source = ['app', 'src']
+    .flatMap((directory) =>
+      fs.readdirSync(directory, { recursive: true }).map((name) => `${directory}/${name}`),
+    )
+    .filter((path) => path.endsWith('.js'))
+    .map((path) => fs.readFileSync(path, 'utf8'))
+    .join('');
+  const groupNames = Object.keys(i18n.getResourceBundle('en', 'translation')).join('|');
+  const keys = source.match(new RegExp(`(?<=')(${groupNames})\\.[\\w.]+(?=')`, 'g'));
+  expect(keys.filter((key) => !i18n.exists(key, { count: 2 }))).toEqual([]);
 });

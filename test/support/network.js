@@ -6,8 +6,8 @@ import { createStore } from '../../src/lib/store';
 
 const nodeFetch = globalThis.nodeNetworking.fetch;
 
-/** The phone's connection. It records every response that the app receives. */
-export const network = { status: createStore({ isConnected: true }), responses: [] };
+/** The phone's connection. It records every response, and answers the paths in `stubs` itself. */
+export const network = { status: createStore({ isConnected: true }), responses: [], stubs: {} };
 
 export function setConnected(isConnected) {
   return act(async () => network.status.setState({ isConnected }));
@@ -17,7 +17,8 @@ export function setConnected(isConnected) {
 globalThis.fetch = async (input, options) => {
   if (typeof input === 'string') return nodeFetch(input, options);
   if (!network.status.getState().isConnected) throw new TypeError('network is disconnected');
-  const response = await nodeFetch(input, options);
+  const stub = network.stubs[new URL(input.url).pathname];
+  const response = await (stub ? stub(input) : nodeFetch(input, options));
   network.responses.push({
     method: input.method,
     url: input.url,
@@ -44,4 +45,5 @@ NetInfo.addEventListener.mockImplementation((listener) => {
 beforeEach(() => {
   network.status.setState({ isConnected: true });
   network.responses = [];
+  network.stubs = {};
 });
