@@ -3,7 +3,7 @@
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import and_, or_, select
+from sqlalchemy import String, and_, or_, select
 from sqlalchemy.orm import Session
 
 from aangan.auth.models import Device
@@ -49,7 +49,13 @@ class AccountExport(ApiModel):
 
 
 def select_columns(model: type[Base], column_names: str) -> AnySelect:
-    return select(*(getattr(model, name).label(to_camel(name)) for name in column_names.split()))
+    columns = {name: getattr(model, name) for name in column_names.split()}
+    return select(
+        *(
+            (column.cast(String) if name.endswith("_id") else column).label(to_camel(name))
+            for name, column in columns.items()
+        )
+    )
 
 
 RECORD_STATEMENTS = {

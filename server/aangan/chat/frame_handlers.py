@@ -57,7 +57,7 @@ def handle_message(services: Services, sender_id: int, outgoing: OutgoingMessage
         ):
             queue_message_push(session, sender_id, recipient_id, message.conversation_id)
     services.sockets.publish_frame(
-        filter(None, [sender_id, recipient_id]), NewMessageFrame(data=message)
+        filter(None, [recipient_id, sender_id]), NewMessageFrame(data=message)
     )
 
 

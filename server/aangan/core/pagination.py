@@ -7,7 +7,7 @@ from datetime import date, datetime
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Query
-from pydantic import Field, FiniteFloat, TypeAdapter
+from pydantic import Field, FiniteFloat, TypeAdapter, model_validator
 from sqlalchemy import ColumnElement, Row, Select, bindparam, tuple_
 from sqlalchemy.orm import QueryableAttribute, Session
 
@@ -32,6 +32,16 @@ CURSOR_VALUE_TYPES: dict[type, Any] = {
 class PageRequest(ApiModel):
     cursor: Annotated[str, Field(max_length=2000)] = ""
     limit: Annotated[int, Field(ge=1, le=100)] = 20
+
+    @model_validator(mode="before")
+    @classmethod
+    def interpret_empty_parameters(cls, parameters: dict[str, Any]) -> dict[str, Any]:
+        """A flag without a value is true. Any other empty parameter counts as absent."""
+        interpreted = {name: value for name, value in parameters.items() if value != ""}
+        for field in cls.model_fields.values():
+            if field.annotation is bool and field.alias and parameters.get(field.alias) == "":
+                interpreted[field.alias] = True
+        return interpreted
 
 
 class SearchRequest(PageRequest):

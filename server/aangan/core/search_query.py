@@ -26,6 +26,7 @@ from aangan.text_matching.terms import (
     TagFinder,
     TermGroup,
     build_match_levels,
+    find_no_tags,
 )
 
 # Counting further would cost more than the better choice of a driving word saves.
@@ -99,7 +100,7 @@ class SearchQuery:
         statement: AnySelect,
         sort_column: AnyColumn,
         filters: Filters | None = None,
-        find_tags: TagFinder = lambda _word: (),
+        find_tags: TagFinder = find_no_tags,
     ) -> None:
         terms = index.table
         sort_columns = [terms.c.sort_key, terms.c.document_id]

@@ -1,4 +1,4 @@
-from typing import Annotated, Literal
+from typing import Annotated
 
 from pydantic import AfterValidator
 from pydantic_core import PydanticCustomError
@@ -32,15 +32,12 @@ class Place(ApiModel):
 
 
 class PlaceFilter(ApiModel):
-    state: StateCode | Literal[""] = ""
+    state: StateCode | None = None
     city: SearchText = ""
 
     def get_place_parameters(self) -> dict[str, str | None]:
-        state = self.state or None
-        return {
-            "state": state,
-            "city_key": resolve_city_key(self.city, state) if self.city else None,
-        }
+        city_key = resolve_city_key(self.city, self.state) if self.city else None
+        return {"state": self.state, "city_key": city_key}
 
 
 class Location(ApiModel):

@@ -3,13 +3,17 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from functools import cache, lru_cache
+from itertools import islice
 from typing import Any, Protocol
 
 from aangan.gazetteer.places import City, get_cities, get_state_names
 from aangan.text_matching.memory_index import MemoryIndex
 from aangan.text_matching.normalization import has_devanagari, normalize_text
 from aangan.text_matching.phonetics import compute_name_keys
-from aangan.text_matching.terms import compute_document_terms
+from aangan.text_matching.terms import compute_document_terms, list_prefixes
+
+LARGE_CITY_COUNT = 60
+MIN_ALIAS_PREFIX_LENGTH = 4
 
 
 class PlaceRow(Protocol):
@@ -37,8 +41,20 @@ def find_cities(city_text: str, key_name: str, state: str | None = None) -> list
     return [city for city in namesakes if state in (None, city.state)]
 
 
-def find_city_keys(word: str) -> list[str]:
-    return [city.key for city in find_cities(word, "strict")]
+@cache
+def group_large_cities_by_prefix() -> dict[str, list[City]]:
+    """Covers the cities that are widely known by an alias, such as Bombay and Bangalore."""
+    cities_by_prefix = defaultdict(list)
+    for city in islice(get_cities().values(), LARGE_CITY_COUNT):
+        for spelling in city.spellings:
+            for prefix in list_prefixes(normalize_text(spelling))[MIN_ALIAS_PREFIX_LENGTH - 1 :]:
+                cities_by_prefix[prefix].append(city)
+    return dict(cities_by_prefix)
+
+
+def find_city_keys(word: str, is_prefix: bool) -> list[str]:
+    prefix_matches = group_large_cities_by_prefix().get(word, []) if is_prefix else []
+    return [city.key for city in find_cities(word, "strict") + prefix_matches]
 
 
 @lru_cache(maxsize=4096)
@@ -48,9 +64,13 @@ def resolve_city_key(city_text: str, state: str | None) -> str:
     if not cities and has_devanagari(city_text):
         # Without a listed Hindi name, only the sound of the English name can be compared.
         cities = [city for city in find_cities(city_text, "folded", state) if not city.names.hi]
-    # A city's own name takes precedence over another city's alias or homophone.
+    # A listed spelling precedes a homophone. Within a state, a name also precedes an alias.
     spelling = normalize_text(city_text)
-    cities.sort(key=lambda city: spelling not in map(normalize_text, city.list_names()))
+    cities.sort(
+        key=lambda city: (
+            spelling not in map(normalize_text, city.list_names() if state else city.spellings)
+        )
+    )
     return cities[0].key if cities else f"unlisted:{compute_name_keys(city_text).strict}"
 
 

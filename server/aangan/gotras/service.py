@@ -14,9 +14,10 @@ from aangan.core.schemas import LocalizedNames
 from aangan.gotras.models import Gotra, GotraColumns, GotraSpelling
 from aangan.gotras.schemas import GotraOption
 from aangan.text_matching.memory_index import MemoryIndex
-from aangan.text_matching.normalization import has_devanagari, normalize_text
+from aangan.text_matching.normalization import has_devanagari, normalize_text, split_words
 from aangan.text_matching.phonetics import compute_name_keys
 
+GOTRA_WORDS = ("gotra", "गोत्र", "गौत्र")
 GOTRA_NAME_COLUMNS = (Gotra.name_en.label("gotra_name_en"), Gotra.name_hi.label("gotra_name_hi"))
 # An identical spelling comes first, because it may have been split from its homophones.
 CLOSEST_SPELLING_STATEMENT = (
@@ -28,7 +29,10 @@ CLOSEST_SPELLING_STATEMENT = (
 
 
 def compute_spelling_keys(text: str) -> dict[str, str]:
-    return {"normalized_text": normalize_text(text), "strict_key": compute_name_keys(text).strict}
+    name = " ".join(word for word in split_words(text) if word not in GOTRA_WORDS)
+    # The Sanskrit form of a gotra ends in a.
+    strict_key = compute_name_keys(name).strict.removesuffix("a")
+    return {"normalized_text": normalize_text(text), "strict_key": strict_key}
 
 
 def find_gotra_id(session: Session, text: str) -> int | None:
@@ -64,7 +68,7 @@ def get_or_create_spelling(session: Session, text: str) -> GotraSpelling:
     gotra_id = closest_spelling.gotra_id if closest_spelling else create_gotra(session).id
     spelling = GotraSpelling(gotra_id=gotra_id, text=text, **keys)
     session.add(spelling)
-    update_gotra_names(session, gotra_id)
+    session.flush()
     return spelling
 
 
@@ -73,6 +77,18 @@ def resolve_gotra(session: Session, record: GotraColumns) -> None:
     spelling = get_or_create_spelling(session, record.gotra)
     record.gotra_id = spelling.gotra_id
     record.gotra_spelling_id = spelling.id
+
+
+def adopt_gotra_name(session: Session, record: GotraColumns) -> None:
+    """Name the gotra in the script of `record`, if it has no name there.
+
+    Other members see these names, so `record` must belong to an approved member.
+    """
+    gotra = get_record(session, Gotra, record.gotra_id)
+    if has_devanagari(record.gotra):
+        gotra.name_hi = gotra.name_hi or record.gotra
+    else:
+        gotra.name_en = gotra.name_en or record.gotra
 
 
 def merge_gotras(session: Session, source_id: int, target_id: int) -> None:

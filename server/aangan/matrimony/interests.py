@@ -50,10 +50,15 @@ def check_earlier_interests(session: Session, body: InterestCreate, pair_key: st
             raise InterestCooldownError(f"toProfile declined within {DECLINE_COOLDOWN.days} days")
 
 
+def get_shown_profile(session: Session, owner_id: int, profile_id: int) -> MatrimonyProfile:
+    profile = get_managed_profile(session, owner_id, profile_id)
+    if not profile.visible or profile.is_taken_down:
+        raise ProfileHiddenError(f"profile {profile_id} is hidden")
+    return profile
+
+
 def send_interest(session: Session, sender_id: int, body: InterestCreate) -> int:
-    source = get_managed_profile(session, sender_id, body.from_profile)
-    if not source.visible or source.is_taken_down:
-        raise ProfileHiddenError(f"fromProfile {source.id} is hidden")
+    source = get_shown_profile(session, sender_id, body.from_profile)
     recipient_id = fetch_viewable_row(session, sender_id, body.to_profile).owner_id
     if recipient_id == sender_id:
         raise InvalidFieldsError({"toProfile": "invalid"}, "the caller manages toProfile")
@@ -99,6 +104,8 @@ def answer_interest(
     delete_notifications(session, NotificationKind.INTEREST_RECEIVED, interest_id)
     if status is InterestStatus.ACCEPTED:
         require_own_chat(session, viewer_id)
+        # While the recipient is hidden, the sender cannot see the interest to withdraw it.
+        get_shown_profile(session, viewer_id, item.to_profile)
         sender_id = get_record(session, MatrimonyProfile, item.from_profile).owner_id
         get_or_create_conversation(session, viewer_id, sender_id, is_listed_for_partner=True)
         if session.get(Block, (viewer_id, sender_id)) is None:

@@ -8,12 +8,13 @@ from aangan.core.errors import ForbiddenError, InvalidFieldsError
 from aangan.core.records import has_record, set_attributes
 from aangan.core.schemas import MAX_SQLITE_INTEGER
 from aangan.gazetteer.service import resolve_city_key
-from aangan.gotras.service import resolve_gotra
+from aangan.gotras.service import adopt_gotra_name, resolve_gotra
 from aangan.matrimony.errors import MatrimonyProfileLimitError, SelfProfileExistsError
 from aangan.matrimony.models import (
     MATRIMONY_ALBUMS,
     MATRIMONY_SEARCH_INDEX,
     CreatedFor,
+    Interest,
     MatrimonyProfile,
 )
 from aangan.matrimony.schemas import (
@@ -24,6 +25,8 @@ from aangan.matrimony.schemas import (
     MatrimonyProfileUpdate,
 )
 from aangan.matrimony.visibility import IS_OWN_PROFILE, MATCH_STATEMENT, build_match_profile
+from aangan.notifications.kinds import NotificationKind
+from aangan.notifications.service import delete_notifications
 from aangan.text_matching.phrases import encode_phrase_keys
 from aangan.text_matching.terms import compute_prose_terms
 
@@ -68,6 +71,7 @@ def save_matrimony_profile(
     profile.education_keys = encode_phrase_keys(profile.education)
     profile.profession_keys = encode_phrase_keys(profile.profession)
     resolve_gotra(session, profile)
+    adopt_gotra_name(session, profile)
     session.add(profile)
     session.flush()
     profile.sort_key = str(MAX_SQLITE_INTEGER - profile.id)
@@ -90,3 +94,12 @@ def create_matrimony_profile(session: Session, owner_id: int, body: MatrimonyPro
     profile = profile or MatrimonyProfile(owner_id=owner_id)
     save_matrimony_profile(session, profile, body)
     return profile.id
+
+
+def delete_matrimony_profile(session: Session, owner_id: int, profile_id: int) -> None:
+    profile = get_managed_profile(session, owner_id, profile_id)
+    for interest_id in session.scalars(
+        select(Interest.id).where(Interest.from_profile_id == profile_id)
+    ).all():
+        delete_notifications(session, NotificationKind.INTEREST_RECEIVED, interest_id)
+    session.delete(profile)

@@ -62,7 +62,7 @@ def update_matrimony_profile(
 @router.delete("/profiles/{profile_id}", status_code=204)
 def delete_matrimony_profile(profile_id: Id, viewer: ActiveMember, services: AppServices) -> None:
     with services.database.begin_write() as session:
-        session.delete(profiles.get_managed_profile(session, viewer.id, profile_id))
+        profiles.delete_matrimony_profile(session, viewer.id, profile_id)
 
 
 @router.get("/search")

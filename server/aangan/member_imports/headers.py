@@ -14,8 +14,9 @@ MAX_HEADER_ROW_NUMBER = 50
 REQUIRED_FIELD_NAMES = {"name", "phone"}
 # Within a field, an earlier title is preferred: "Mobile" is used instead of "Phone".
 COLUMN_TITLES = {
-    "name": "name, नाम, naam",
-    "phone": "mobile, mobile phone, mob, मोबाइल, मोबाईल, मो, cell, phone, ph, फोन, फ़ोन, "
+    "name": "name, fullname, membername, नाम, naam",
+    "phone": "mobile, mobileno, mobilenumber, mobile phone, mob, mo, phoneno, phonenumber, "
+    "मोबाइल, मोबाईल, मो, cell, phone, ph, फोन, फ़ोन, "
     "contact, संपर्क, सम्पर्क, दूरभाष, telephone, whatsapp",
     "gender": "gender, sex, m f, लिंग",
     "dob": "date of birth, dob, birth date, birthday, जन्म तिथि, जन्म दिनांक, जन्म तारीख, जन्मदिन",
@@ -26,7 +27,7 @@ COLUMN_TITLES = {
     "state": "state, state name, राज्य, प्रदेश",
 }
 FILLER_WORDS = frozenset(
-    split_words("no number num of full member members का नं न नंबर नम्बर संख्या पूरा सदस्य")
+    split_words("1 no number num of full member members का नं न नंबर नम्बर संख्या पूरा सदस्य")
 )
 PARENTHESIS_PATTERN = re.compile(r"\([^()]*\)")
 

@@ -1,5 +1,8 @@
 """Matching of applicants and members with imported rows."""
 
+from collections import defaultdict
+from collections.abc import Sequence
+
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
@@ -33,6 +36,15 @@ def is_same_person(typed_name: str, listed_name: str) -> bool:
     return len(typed_keys) > 1 and listed_keys[0] in typed_keys and typed_keys <= set(listed_keys)
 
 
+def find_matching_row(name: str, rows: Sequence[ImportedMember]) -> ImportedMember | None:
+    """Of the relatives on one number, return the one with the fewest further words and titles."""
+    matching_rows = [row for row in rows if is_same_person(name, row.name)]
+    word_count = len(split_words(name))
+    return min(
+        matching_rows, key=lambda row: abs(len(split_words(row.name)) - word_count), default=None
+    )
+
+
 def link_imported_rows(session: Session, account_condition: ColumnElement[bool]) -> None:
     """Update the links of the rows that have the phone number of a selected account."""
     rows = session.execute(
@@ -41,11 +53,16 @@ def link_imported_rows(session: Session, account_condition: ColumnElement[bool])
         .join(Member, Member.id == Account.id)
         .where(account_condition)
     )
-    for imported_member, member_id, member_name in rows.all():
-        if is_same_person(member_name, imported_member.name):
-            imported_member.member_id = member_id
-        elif imported_member.member_id == member_id:
-            imported_member.member_id = None
+    rows_by_member = defaultdict(list)
+    for imported_row, member_id, member_name in rows:
+        rows_by_member[member_id, member_name].append(imported_row)
+    for (member_id, member_name), imported_rows in rows_by_member.items():
+        matching_row = find_matching_row(member_name, imported_rows)
+        for imported_row in imported_rows:
+            if imported_row is matching_row:
+                imported_row.member_id = member_id
+            elif imported_row.member_id == member_id:
+                imported_row.member_id = None
 
 
 def find_prefill(session: Session, account_id: int, typed_name: str) -> Prefill | None:
@@ -56,11 +73,10 @@ def find_prefill(session: Session, account_id: int, typed_name: str) -> Prefill 
             ImportedMember.prefill_attempt_count < MAX_PREFILL_ATTEMPT_COUNT,
         )
     ).all()
-    for row in rows:
-        if is_same_person(typed_name, row.name):
-            prefill = Prefill.model_validate(row)
-            prefill.state_names = get_state_names().get(row.state or "")
-            return prefill
+    if matching_row := find_matching_row(typed_name, rows):
+        prefill = Prefill.model_validate(matching_row)
+        prefill.state_names = get_state_names().get(matching_row.state or "")
+        return prefill
     for row in rows:
         row.prefill_attempt_count += 1
     return None

@@ -10,7 +10,7 @@ from aangan.core.schemas import Language
 from aangan.gazetteer.service import resolve_city_key
 from aangan.geo.coordinates import round_coordinate
 from aangan.geo.geohash import encode_geohash
-from aangan.gotras.service import resolve_gotra
+from aangan.gotras.service import adopt_gotra_name, resolve_gotra
 from aangan.media.models import PhotoPurpose
 from aangan.media.service import attach_photo
 from aangan.members.directory import index_member
@@ -30,12 +30,20 @@ MEMBER_GEOHASH_PRECISION = 7
 SCALAR_PREFERENCE_NAMES = {"language", "allow_chat", "allow_push"}
 
 
+def apply_status(session: Session, member: Member, status: MemberStatus) -> None:
+    member.status = status
+    if status is MemberStatus.ACTIVE:
+        member.status_reason = None
+        adopt_gotra_name(session, member)
+
+
 def apply_identity(session: Session, member: Member, changes: dict[str, Any]) -> None:
     for field_name in Identity.model_fields.keys() & changes.keys():
         setattr(member, field_name, changes[field_name])
     member.sort_name = compute_sort_key(member.name)
     member.city_key = resolve_city_key(member.city, member.state)
     resolve_gotra(session, member)
+    apply_status(session, member, member.status)
 
 
 def apply_location(member: Member, update: PreferencesUpdate) -> None:

@@ -11,6 +11,9 @@ from aangan.members.access import ActiveMember
 from aangan.members.models import Block, Member
 from aangan.members.visibility import VIEWER_ID, get_approved_member
 from aangan.moderation.schemas import MemberReference
+from aangan.notifications.kinds import NotificationKind
+from aangan.notifications.models import Notification
+from aangan.notifications.service import delete_notifications
 
 BLOCKED_MEMBER_QUERY = KeysetQuery(
     select(Member.id, Member.name)
@@ -38,6 +41,13 @@ def block_member(member_id: Id, viewer: ActiveMember, services: AppServices) -> 
     with services.database.begin_write() as session:
         get_approved_member(session, member_id)
         session.merge(Block(blocker_id=viewer.id, blocked_id=member_id))
+        for head_id, invited_id in ((viewer.id, member_id), (member_id, viewer.id)):
+            delete_notifications(
+                session,
+                NotificationKind.FAMILY_INVITATION,
+                head_id,
+                Notification.recipient_id == invited_id,
+            )
         conversation_id = find_conversation_id(session, viewer.id, member_id)
     if conversation_id:
         frame = BlockedFrame(data=BlockedConversation(conversation_id=conversation_id))

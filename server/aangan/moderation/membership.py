@@ -1,6 +1,6 @@
 """Changes of a member's status and roles."""
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from aangan.account.name_changes import refresh_dependent_records
@@ -13,11 +13,12 @@ from aangan.members.directory import index_member
 from aangan.members.errors import StatusConflictError
 from aangan.members.models import Member, MemberStatus
 from aangan.members.phone_changes import change_phone
-from aangan.members.profile_updates import apply_identity
+from aangan.members.profile_updates import apply_identity, apply_status
 from aangan.members.schemas import Identity
 from aangan.moderation.roles import change_roles
 from aangan.moderation.schemas import AdminMemberUpdate
 from aangan.notifications.kinds import NotificationKind
+from aangan.notifications.models import PushRegistration
 from aangan.notifications.service import notify_member
 
 STATUS_TRANSITIONS = {
@@ -39,11 +40,14 @@ def change_status(
     if action is None:
         raise StatusConflictError(f"status cannot change from {member.status} to {status}")
     reject_last_administrator(session, member)
-    member.status = status
-    member.status_reason = None if status is MemberStatus.ACTIVE else reason or None
+    member.status_reason = reason or None
+    apply_status(session, member, status)
     record_action(session, action, actor_id, member.id)
     if action is AuditAction.MEMBER_APPROVED:
         notify_member(session, member.id, NotificationKind.MEMBERSHIP_APPROVED)
+    if action is AuditAction.MEMBER_REINSTATED:
+        # The suspension signed their phones out, and a signed-out phone must get no push.
+        session.execute(delete(PushRegistration).where(PushRegistration.member_id == member.id))
 
 
 def grant_administrator(session: Session, phone: str) -> Member:
@@ -51,8 +55,7 @@ def grant_administrator(session: Session, phone: str) -> Member:
     member = session.scalar(select(Member).join(Account).where(Account.phone == phone))
     if member is None:
         raise NotFoundError("PHONE has no profile; sign in and complete Profile Setup first")
-    member.status = MemberStatus.ACTIVE
-    member.status_reason = None
+    apply_status(session, member, MemberStatus.ACTIVE)
     member.is_administrator = True
     record_action(session, AuditAction.ADMIN_GRANTED_BY_OPERATOR, None, member.id)
     return member

@@ -37,6 +37,8 @@ STRICT_RULES = compile_rules(
     ("oo", "u"),
     (r"([a-z])\1+", r"\1"),  # doubled letters
     ("m(?=[bpv])", "n"),  # the anusvara before a labial
+    ("sth", "st"),  # aspiration after a sibilant
+    ("(?<=VC)a(?=Cv)", ""),  # a schwa before a cluster with v
     ("ngh", "nh"),  # the anusvara before h
     ("(?<=C)y(?!V)", "i"),  # y as a vowel
     ("(?<=[ou])y[ae](?=C)", "e"),  # the glide after a rounded vowel

@@ -16,6 +16,7 @@ LETTER_NAMES = parse_table("""
     ए=a बी=b सी=c डी=d ई=e एफ=f जी=g एच=h आई=i एल=l एम=m एन=n पी=p एस=s टी=t
     एससी=sc टेक=tech कॉम=com
 """)
+ABBREVIATION_DOT_PATTERN = re.compile(r"\.(?=\S)")
 LETTER_NAME_PATTERN = re.compile("|".join(sorted(LETTER_NAMES, key=len, reverse=True)))
 
 
@@ -33,6 +34,7 @@ def compute_phrase_key(words: Sequence[str]) -> str:
 
 def encode_phrase_keys(text: str) -> str:
     """Return the keys of every run of consecutive words in `text`."""
-    words = split_words(text)
+    # Dots join the parts of one abbreviation, so that "M.B.A." does not contain "BA".
+    words = split_words(ABBREVIATION_DOT_PATTERN.sub("", text))
     runs = (words[start:end] for start, end in itertools.combinations(range(len(words) + 1), 2))
     return "".join(sorted(set(map(compute_phrase_key, runs))))

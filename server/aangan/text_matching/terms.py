@@ -16,8 +16,12 @@ MAX_WORD_LENGTH = 30
 TermGroup = tuple[str, ...]
 # A document matches a clause if it satisfies every group, one for each word.
 Clause = tuple[TermGroup, ...]
-# Returns the tags, such as city keys, for which a word stands.
-TagFinder = Callable[[str], Iterable[str]]
+# Returns the tags, such as city keys, for a word. The second argument also accepts a prefix.
+TagFinder = Callable[[str, bool], Iterable[str]]
+
+
+def find_no_tags(_word: str, _is_prefix: bool) -> Iterable[str]:
+    return ()
 
 
 class WordTerms(NamedTuple):
@@ -65,14 +69,15 @@ def compute_document_terms(texts: Iterable[str]) -> set[str]:
 def list_groups_by_level(word: str, find_tags: TagFinder) -> tuple[TermGroup, ...]:
     """Return the terms that satisfy `word` at each level, from the closest match to the loosest."""
     terms = compute_word_terms(word)
-    tags = tuple(find_tags(word))
+    tags = tuple(find_tags(word, False))
+    prefix_tags = tuple(find_tags(word, True))
     return (
         (terms.typed,),
         (terms.strict,),
         (terms.folded, *tags),
         (terms.folded, terms.typed_prefix, *tags),
-        (terms.folded_prefix, terms.typed_prefix, *tags),
-        (terms.loose, terms.folded_prefix, terms.typed_prefix, *tags),
+        (terms.folded_prefix, terms.typed_prefix, *prefix_tags),
+        (terms.loose, terms.folded_prefix, terms.typed_prefix, *prefix_tags),
     )
 
 
@@ -91,9 +96,7 @@ def remove_initials_and_suffixes(words: list[str]) -> list[str]:
     return [stem for stem in stems if len(stem) > 2] or words
 
 
-def build_match_levels(
-    search_text: str, find_tags: TagFinder = lambda _word: ()
-) -> list[list[Clause]]:
+def build_match_levels(search_text: str, find_tags: TagFinder = find_no_tags) -> list[list[Clause]]:
     """Return the clauses of each level. The last level applies only if no other level matches."""
     words = split_words(search_text)[:MAX_QUERY_WORD_COUNT]
     if not words:

@@ -8,9 +8,8 @@ from aangan.auth.devices import get_or_create_account
 from aangan.core.dates import calculate_age, get_current_time, get_date_in_india
 from aangan.gazetteer.places import get_cities
 from aangan.gazetteer.service import resolve_city_key
-from aangan.gotras.service import get_or_create_spelling
 from aangan.members.models import Gender, Member, MemberStatus
-from aangan.members.profile_updates import create_profile
+from aangan.members.profile_updates import apply_status, create_profile
 from aangan.members.schemas import ProfileCreate
 from dev.demo import names
 from dev.demo.context import DemoContext
@@ -81,7 +80,7 @@ def create_member(
         portrait = draw_portrait(context.random, profile.gender, calculate_age(profile.dob))
         profile.photo_url = context.upload_photo(account.id, portrait)
     member = create_profile(context.session, account.id, profile)
-    member.status = MemberStatus(status)
+    apply_status(context.session, member, MemberStatus(status))
     elapsed_hours = context.random.randint(*((2, 70) if status == "pending" else (2000, 9000)))
     member.created_at = member.submitted_at = get_current_time() - timedelta(hours=elapsed_hours)
     return member
@@ -99,9 +98,7 @@ def create_login_members(context: DemoContext) -> None:
 
 
 def create_members(context: DemoContext) -> None:
-    for spellings in names.GOTRAS:
-        for spelling in spellings:
-            get_or_create_spelling(context.session, spelling)
+
     create_login_members(context)
     for index in range(MEMBER_COUNT + APPLICANT_COUNT):
         is_active = index < MEMBER_COUNT

@@ -6,7 +6,8 @@ import pytest
 
 from aangan.jobs import delete_expired_data
 from tests.support.community import get_error, parse_success
-from tests.support.records import add_facility
+from tests.support.records import add_facility, import_file
+from tests.support.sockets import send_message
 
 
 def read_database_text(services):
@@ -95,7 +96,7 @@ def test_number_can_register_afresh(community, deleted_world):
 
 def test_committee_entry_with_the_number_is_deleted(administrator, viewer):
     facility = add_facility(
-        administrator, committee=[{"role": "member", "name": "Zubin", "phone": viewer.phone}]
+        administrator, committee=[{"role": "member", "name": "Zubin Wadia", "phone": viewer.phone}]
     )
     viewer.delete("/me")
     assert administrator.get_json(f"/facilities/{facility['id']}")["committee"] == []
@@ -108,3 +109,18 @@ def test_applicant_can_delete_their_data(community, status):
 
 def test_last_administrator_cannot_be_deleted(administrator):
     assert get_error(administrator.delete("/me")) == (409, "last_administrator")
+
+
+def test_rows_of_a_relative_on_the_same_number_remain(administrator, viewer):
+    import_file(
+        administrator, f"name,phone\nZubin Wadia,{viewer.phone}\nRoshan Wadia,{viewer.phone}"
+    )
+    viewer.delete("/me")
+    assert administrator.list_values("/admin/imported-members", "name") == ["Roshan Wadia"]
+
+
+def test_blocked_conversation_does_not_reappear(viewer, partner, conversation_id):
+    send_message(partner, conversation_id)
+    viewer.put(f"/me/blocks/{partner.id}")
+    partner.delete("/me")
+    assert viewer.list_items("/conversations") == []

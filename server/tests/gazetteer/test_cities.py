@@ -23,3 +23,7 @@ def test_states_have_a_name_in_each_language(viewer):
 )
 def test_town_without_a_hindi_name_resolves_by_sound(hindi_name, english_name):
     assert resolve_city_key(hindi_name, "IN-RJ") == resolve_city_key(english_name, "IN-RJ")
+
+
+def test_name_without_a_state_resolves_to_the_largest_namesake():
+    assert resolve_city_key("Aurangabad", None) == resolve_city_key("Aurangabad", "IN-MH")

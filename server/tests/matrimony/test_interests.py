@@ -108,3 +108,13 @@ def test_blocking_does_not_reveal_the_sender_of_an_interest(community, viewer, p
     expected_items = partner.list_items("/matrimony/interests")
     community.create_block(partner, viewer)
     assert partner.list_items("/matrimony/interests") == expected_items
+
+
+def test_hidden_profile_cannot_accept(partner, profile_ids, path):
+    partner.patch(f"/matrimony/profiles/{profile_ids[1]}", visible=False)
+    assert get_error(partner.patch(path, status="accepted")) == (409, "profile_hidden")
+
+
+def test_deleting_the_sending_profile_deletes_the_notification(viewer, partner, profile_ids, path):
+    viewer.delete(f"/matrimony/profiles/{profile_ids[0]}")
+    assert partner.list_items("/notifications") == []

@@ -92,3 +92,13 @@ def test_latest_dob_agrees_with_age(today, age):
     with time_machine.travel(today):
         dob = get_latest_dob(age)
         assert (calculate_age(dob), calculate_age(dob + timedelta(days=1))) == (age, age - 1)
+
+
+def test_degree_does_not_match_inside_a_dotted_degree(viewer, partner):
+    add_matrimony_profile(partner, education="M.B.A.")
+    assert search_ids(viewer, education="BA") == []
+
+
+def test_empty_parameter_is_absent_and_empty_flag_is_true(viewer, partner):
+    add_matrimony_profile(partner, gotra="Tayal")
+    assert search_ids(viewer, profileId="", excludeGotra="") == []

@@ -125,3 +125,12 @@ class TestImportedList:
     def test_member_who_joined_before_the_import_is_counted(self, administrator, viewer):
         import_file(administrator, f"name,phone\nZubin Wadia,{viewer.phone}")
         assert administrator.list_values(LIST_PATH, "name", hasJoined=True) == ["Zubin Wadia"]
+
+
+@pytest.mark.parametrize("name", ["Ram Sharma", "Smt. Ram Sharma"])
+def test_prefill_chooses_the_closest_of_several_relatives(community, administrator, name):
+    import_file(administrator, f"name,phone\nSmt. Ram Sharma,{PHONE}\nRam Sharma,{PHONE}")
+    assert (
+        community.create_account(PHONE).post("/me/prefill", name=name).json()["match"]["name"]
+        == name
+    )

@@ -175,3 +175,10 @@ def test_unusable_file_is_refused_with_its_cause(case_name):
     with pytest.raises(ApiError) as error_info:
         parse_content(create_content())
     assert error_info.value.code == expected_code
+
+
+@pytest.mark.parametrize(
+    "header", ["Name,Mobile 1,Mobile 2", "Name,Mo. No.", "FullName,PhoneNumber"]
+)
+def test_abbreviated_titles_are_recognized(header):
+    assert list(parse_content(f"{header}\nAnil,9000000012").rows) == [("9000000012", "anil")]

@@ -126,3 +126,8 @@ def test_overlong_search_is_refused(viewer):
 
 def test_directory_sorts_both_scripts_together(search_names):
     assert search_names("", "Chitra", "Dr. Anil", "भरत")[:3] == ["Dr. Anil", "भरत", "Chitra"]
+
+
+def test_city_alias_matches_while_typing(community, viewer):
+    member = community.create_member(city="Bengaluru", state="IN-KA")
+    assert viewer.list_values("/members", "id", q="anil bang") == [member.id]

@@ -12,7 +12,15 @@ def find_gotra(administrator, text):
 
 
 @pytest.mark.parametrize(
-    "spellings", [["Kashyap", "कश्यप"], ["Goel", "Goyal"], ["Bharadwaj", "भारद्वाज"]]
+    "spellings",
+    [
+        ["Kashyap", "कश्यप"],
+        ["Goel", "Goyal"],
+        ["Bhardwaj", "भारद्वाज गोत्र"],
+        ["Kashyap", "Kashyapa"],
+        ["Vashisht", "वशिष्ठ"],
+        ["Bharadwaj", "भारद्वाज"],
+    ],
 )
 def test_strict_phonetic_match_joins_a_gotra(community, viewer, spellings):
     for gotra in spellings:
@@ -57,3 +65,8 @@ def test_split_applies_to_present_and_future_members(community, administrator):
     administrator.post(f"/admin/gotra-spellings/{spelling['id']}/split")
     community.create_member(gotra="goel")
     assert list_member_gotras(administrator, "Goel") == ["Goel", "goel"]
+
+
+def test_spelling_of_an_applicant_does_not_name_the_gotra(community):
+    community.create_member(status="pending", gotra="KASYAP ???")
+    assert community.create_member(gotra="Kashyap").get_json("/me")["gotraNames"]["en"] == "Kashyap"

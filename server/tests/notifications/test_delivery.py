@@ -106,3 +106,14 @@ def test_webhook_receives_the_tokens_and_the_text(services, administrator, viewe
         "body": "Kite festival",
         "link": "/posts/1",
     }
+
+
+def test_phone_signed_out_by_a_suspension_gets_no_push_later(
+    services, administrator, viewer, push_sender
+):
+    register_device(viewer)
+    for status in ("suspended", "active"):
+        administrator.patch(f"/admin/members/{viewer.id}", status=status)
+    publish_post(administrator)
+    run_deliveries(services)
+    assert push_sender.messages == []

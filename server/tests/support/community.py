@@ -7,6 +7,7 @@ from PIL import Image
 
 from aangan.auth.devices import get_or_create_account, issue_token
 from aangan.members.models import Block, Member, MemberStatus
+from aangan.members.profile_updates import apply_status
 
 PROFILE = {
     "name": "Anil Agrawal",
@@ -110,7 +111,7 @@ class Community:
         parse_success(caller.post("/me", **{**PROFILE, **profile_fields}))
         with self.services.database.begin_write() as session:
             member = session.get(Member, int(caller.id))
-            member.status = MemberStatus(status)
+            apply_status(session, member, MemberStatus(status))
             member.is_administrator = role == "admin"
             member.is_representative = role == "rep"
         return caller
