@@ -21,6 +21,7 @@ module.exports = {
   },
   android: {
     package: applicationId,
+    googleServicesFile: process.env.AANGAN_GOOGLE_SERVICES_FILE,
     // Keeps cached member details out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
@@ -35,7 +36,7 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-localization',
     '@react-native-community/datetimepicker',
     [
@@ -46,7 +47,13 @@ module.exports = {
         defaultChannel: 'default',
       },
     ],
-    ['expo-calendar', { calendarPermission: englishPermissions.NSCalendarsUsageDescription }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: englishPermissions.NSCalendarsUsageDescription,
+        remindersPermission: false,
+      },
+    ],
     // Google's map view crashes without a key. With an invalid one, it shows pins and no tiles.
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.AANGAN_MAPS_API_KEY ?? 'unset' }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -73,7 +80,8 @@ module.exports = {
         locationWhenInUsePermission: englishPermissions.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The App Store requires this text, because expo-location links the motion framework.
+        motionUsagePermission: englishPermissions.NSMotionUsageDescription,
       },
     ],
   ],

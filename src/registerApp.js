@@ -7,7 +7,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { AdaptersContext } from './adapters/AdaptersContext';
 
 const routeContext = require.context('../app');
-const ROUTER_CONFIG = { sitemap: false };
 
 /** Starts the app. `AppProviders` hides the splash screen once the stored session is loaded. */
 export function registerApp(adapters) {
@@ -15,7 +14,7 @@ export function registerApp(adapters) {
   registerRootComponent(function App() {
     return (
       <AdaptersContext value={adapters}>
-        <ExpoRoot context={routeContext} config={ROUTER_CONFIG} />
+        <ExpoRoot context={routeContext} />
       </AdaptersContext>
     );
   });

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError } from '../../src/components/form/FieldContainer';
 import { SubmitButton } from '../../src/components/form/SubmitButton';
 import { PhoneField } from '../../src/components/form/TextField';
 import { Hint } from '../../src/components/ui/Notice';
@@ -19,7 +18,7 @@ export default function ChangePhoneScreen() {
   const { t } = useTranslation();
   const currentPhone = useOwnProfile().data?.phone ?? '';
   const [newPhone, setNewPhone] = useState(null);
-  const { form, errorMessage } = usePhoneForm(setNewPhone);
+  const { form, errorNotice } = usePhoneForm(setNewPhone);
   const changePhone = useChangePhone(() => {
     showSuccessToast(t('account.phoneChanged'));
     navigateBack();
@@ -41,7 +40,7 @@ export default function ChangePhoneScreen() {
         label={t('account.newPhone')}
         hint={t('auth.smsHint')}
       />
-      <FieldError message={errorMessage} />
+      {errorNotice}
     </ScrollScreen>
   );
 }

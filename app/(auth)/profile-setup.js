@@ -35,7 +35,10 @@ export default function ProfileSetupScreen() {
   const form = useValidatedForm({
     schema: setupSchema,
     defaultValues: SETUP_DEFAULT_VALUES,
-    onSubmit: createProfile.mutateAsync,
+    onSubmit: (body) =>
+      createProfile.mutateAsync(body, {
+        onError: (error) => error.body.fieldErrors && setStepNumber(1),
+      }),
   });
   const { control } = form;
   const preferences = useWatch({ control, name: 'preferences' });

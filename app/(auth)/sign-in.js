@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FieldError } from '../../src/components/form/FieldContainer';
 import { SubmitButton } from '../../src/components/form/SubmitButton';
 import { PhoneField } from '../../src/components/form/TextField';
 import { Logo } from '../../src/components/ui/Logo';
@@ -14,7 +13,7 @@ import { usePhoneForm } from '../../src/features/auth/usePhoneForm';
 
 export default function SignInScreen() {
   const { t } = useTranslation();
-  const { form, errorMessage } = usePhoneForm((phone) =>
+  const { form, errorNotice } = usePhoneForm((phone) =>
     router.push({ pathname: '/code', params: { phone } }),
   );
   return (
@@ -34,7 +33,7 @@ export default function SignInScreen() {
         autoComplete="tel"
         onSubmitEditing={form.submitForm}
       />
-      <FieldError message={errorMessage} />
+      {errorNotice}
       <View className="grow justify-end">
         <DocumentLinks />
       </View>

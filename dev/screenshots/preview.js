@@ -38,12 +38,11 @@ async function startPreview() {
       commandArguments: [
         require.resolve('expo/bin/cli'),
         'start',
-        'dev',
         '--localhost',
         '--port',
         appPort,
       ],
-      cwd: ROOT_DIRECTORY,
+      cwd: path.join(ROOT_DIRECTORY, 'dev'),
       env: { CI: '1', EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: apiUrl },
       healthUrl: `${appUrl}/status`,
     }),

@@ -24,7 +24,7 @@ function throwNetworkError(error) {
   throw new ApiError(0, { code: 'network_error', message: `request failed: ${error.name}` });
 }
 
-async function sendWithTimeout(sendRequest, timeoutMs, signal) {
+export async function sendWithTimeout(sendRequest, timeoutMs, signal) {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   const timer = setTimeout(abortRequest, timeoutMs);
@@ -60,6 +60,8 @@ export function createApiClient({ apiUrl, token, files, onSessionEnd, onNetworkE
       await waitSeconds(retryAfterSeconds);
       if (!signal?.aborted) return executeRequest(sendRequest, timeoutMs, signal, retryCount + 1);
     }
+    // The proxy answers with this status while the server is down.
+    if (error.status === 502) onNetworkError();
     if (SESSION_END_CODES.includes(error.code)) onSessionEnd(error.code);
     throw error;
   }

@@ -25,10 +25,10 @@ export async function replaceQueryData(queryClient, queryKey, data) {
 }
 
 /** Marks as stale every query whose path starts with one of `pathPrefixes`. */
-export function invalidatePaths(queryClient, pathPrefixes) {
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey: [path] }) => pathPrefixes.some((prefix) => path.startsWith(prefix)),
-  });
+export function invalidatePaths(queryClient, pathPrefixes, options) {
+  const predicate = ({ queryKey: [path] }) =>
+    pathPrefixes.some((prefix) => path.startsWith(prefix));
+  return queryClient.invalidateQueries({ predicate }, options);
 }
 
 /**

@@ -34,9 +34,8 @@ export function maskTypedDate(text, previousText = '') {
   const asciiText = convertToAsciiDigits(text);
   if (ISO_DATE_PATTERN.test(asciiText.trim())) return formatTypedDate(asciiText.trim());
   const [, day, month, year] = asciiText.trim().match(/^(\d{0,2})\D*(\d{0,2})\D*(\d{0,4})/);
-  const hasEmptyPart = /(^|\/)\s*\/\s*\d/.test(asciiText);
-  // Regrouping while the day or month is being corrected would move later digits into it.
-  if (hasEmptyPart) return asciiText;
+  // Once all three parts exist, regrouping would move digits between them during a correction.
+  if (/\/.*\/\s*\d{1,4}$/.test(asciiText)) return asciiText;
   if (year) return [day, month, year].join(SEPARATOR);
   const maskedText = month ? [day, month].join(SEPARATOR) : day;
   const hasTypedSeparator = text.length > previousText.length && /\d\D+$/.test(asciiText);

@@ -19,8 +19,8 @@ test('backspace removes a separator', () => {
   expect(maskTypedDate('14 /', '14 / ')).toBe('14');
 });
 
-test.each([' / 08 / 1968', '14 /  / 1968'])(
-  'emptying one part of "%s" leaves the others in place',
+test.each([' / 08 / 1968', '14 /  / 1968', '145 / 08 / 1968'])(
+  'correcting one part of "%s" leaves the others in place',
   (text) => {
     expect(maskTypedDate(text, '14 / 08 / 1968')).toBe(text);
   },

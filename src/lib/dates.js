@@ -55,6 +55,6 @@ export function formatElapsedTime(timestamp) {
   if (minuteCount < 1) return i18n.t('dates.justNow');
   if (minuteCount < 60) return i18n.t('dates.minutesAgo', { count: minuteCount });
   if (dayCount === 0) return i18n.t('dates.hoursAgo', { count: Math.floor(minuteCount / 60) });
-  if (dayCount > 1 && dayCount < 7) return i18n.t('dates.daysAgo', { count: dayCount });
+  if (dayCount < 7) return i18n.t('dates.daysAgo', { count: dayCount });
   return formatDay(timestamp);
 }

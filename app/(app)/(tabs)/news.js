@@ -60,7 +60,7 @@ export default function NewsScreen() {
       <PagedList
         query={posts}
         renderItem={renderPost}
-        onRefresh={() => invalidatePaths(queryClient, ['/posts', '/notifications'])}
+        onRefresh={(options) => invalidatePaths(queryClient, ['/posts', '/notifications'], options)}
         extraBottomPadding={isAdministrator ? FLOATING_BUTTON_CLEARANCE : 0}
         header={
           <>

@@ -11,10 +11,12 @@ import { useValidatedForm } from './useValidatedForm';
 
 /**
  * The form of an editor screen: it keeps a draft, confirms discarding and leaves after a save.
- * Until it is edited, it follows changes of `record`, which may start as an outdated cached copy.
+ * Its unedited fields follow `record`, which may start as an outdated cached copy. A form that
+ * `detectsConflicts` itself stops following at the first edit.
  */
 export function useEditorForm({
   record,
+  detectsConflicts,
   draftName,
   successMessage,
   onSaved = navigateBack,
@@ -24,11 +26,18 @@ export function useEditorForm({
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const form = useValidatedForm(formOptions);
-  const { isDirty, isSubmitSuccessful } = form.formState;
+  const { dirtyFields, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   useFormDraft(form, draftName);
 
   const initialRecordRef = useRef(record);
-  const followRecord = useEffectEvent(() => isDirty || form.reset(formOptions.defaultValues));
+  const followRecord = useEffectEvent(() => {
+    if (isSubmitting || isSubmitSuccessful || (isDirty && detectsConflicts)) return;
+    const editedValues = Object.fromEntries(
+      Object.keys(dirtyFields).map((name) => [name, form.getValues(name)]),
+    );
+    form.reset(formOptions.defaultValues);
+    form.reset({ ...formOptions.defaultValues, ...editedValues }, { keepDefaultValues: true });
+  });
   useEffect(() => {
     if (record !== initialRecordRef.current) followRecord();
   }, [record]);

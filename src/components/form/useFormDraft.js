@@ -9,7 +9,7 @@ import { useSession } from '../../api/SessionProvider';
 export function useFormDraft({ reset, subscribe }, draftName) {
   const { storage } = useSession();
   useEffect(() => {
-    if (!storage) return undefined;
+    if (!storage || !draftName) return undefined;
     const storageKey = `formDraft:${draftName}`;
     storage.getItem(storageKey).then((draft) => {
       if (draft)

@@ -5,6 +5,9 @@ import { useForm } from 'react-hook-form';
 import { ApiError, translateError } from '../../api/errors';
 import { showErrorToast } from '../../lib/toasts';
 
+// Request fields that a form holds under another name.
+const FORM_FIELD_NAMES = { photoUrl: 'photo', city: 'place', state: 'place' };
+
 /**
  * Returns a react-hook-form object with `submitForm`, which validates, ignores a second press and
  * shows the server's field errors under their fields. `onSubmit` receives the parsed values.
@@ -20,7 +23,7 @@ export function useValidatedForm({ schema, defaultValues, onSubmit }) {
       if (!(error instanceof ApiError)) throw error;
       form.setError('root', { message: error.code });
       for (const [name, code] of Object.entries(error.body.fieldErrors ?? {})) {
-        form.setError(name, { message: code }, { shouldFocus: true });
+        form.setError(FORM_FIELD_NAMES[name] ?? name, { message: code }, { shouldFocus: true });
       }
     }
   }

@@ -80,8 +80,12 @@ export function PagedList({
     [isGrouped, lastIndex, renderItem],
   );
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // By default, this would cancel a running refetch and keep the outdated pages.
+    const options = { cancelRefetch: false };
+    if (query.isRefetching) await query.refetch(options);
+    await query.fetchNextPage(options);
   }
 
   return (

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { refreshConnectivity, useIsOnline } from '../../api/connectivity';
+import { ApiError, translateError } from '../../api/errors';
+import { showErrorToast } from '../../lib/toasts';
 import { useColors } from '../../theme/useColors';
 
 /** The indicator shows only for a pull, never for a background refetch. */
@@ -13,7 +15,9 @@ export function useRefreshControl(refetchData) {
   async function handleRefresh() {
     refreshConnectivity();
     setIsRefreshing(true);
-    await refetchData();
+    await refetchData({ throwOnError: true }).catch(
+      (error) => error instanceof ApiError && showErrorToast(translateError(error)),
+    );
     setIsRefreshing(false);
   }
 

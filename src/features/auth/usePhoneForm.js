@@ -1,7 +1,10 @@
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 
 import { translateError } from '../../api/errors';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
+import { Notice } from '../../components/ui/Notice';
+import { i18n } from '../../i18n';
 import { useSendCode } from './api';
 import { phoneFormSchema, RESEND_DELAY_MS } from './schema';
 
@@ -23,5 +26,18 @@ export function usePhoneForm(onCodeSent) {
       onCodeSent(phone);
     },
   });
-  return { form, errorMessage: sendCode.error && translateError(sendCode.error) };
+  // After the limit on new codes, an earlier one may still arrive.
+  const action = sendCode.error?.code === 'rate_limited' && {
+    label: i18n.t('auth.haveCode'),
+    onPress: () => onCodeSent(sendCode.variables),
+  };
+  const errorNotice = sendCode.error && (
+    <Notice
+      tone="error"
+      icon={CircleAlertIcon}
+      message={translateError(sendCode.error)}
+      action={action}
+    />
+  );
+  return { form, errorNotice };
 }

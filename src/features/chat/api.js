@@ -4,6 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation, useApiQuery, useDetailQuery, usePagedQuery } from '../../api/hooks';
+import { useSession } from '../../api/SessionProvider';
 import { useConfirmation } from '../../components/ui/ConfirmationProvider';
 import { useStore } from '../../lib/store';
 import { useOwnProfile, useUpdateProfile } from '../members/api';
@@ -72,7 +73,8 @@ export function useStartConversation(onStarted = openConversation) {
 }
 
 /** Returns outbox entries and stored messages, newest first, with the state of their loading. */
-export function useMessages(conversationId) {
+export function useMessages({ id: conversationId, member }) {
+  const { accountId } = useSession();
   const client = useChatClient();
   const history = useStore(client.histories.store)[conversationId] ?? EMPTY_HISTORY;
   const outboxEntries = useStore(client.outbox.store);
@@ -85,6 +87,16 @@ export function useMessages(conversationId) {
     mutationFn: () => client.histories.loadOlder(conversationId),
   });
   useEffect(() => client.watchConversation(conversationId), [client, conversationId]);
+
+  const hasPartner = Boolean(member);
+  useEffect(() => {
+    // The server has deleted the photos of a former member.
+    if (!hasPartner)
+      client.histories.retainMessages(
+        conversationId,
+        ({ senderId, text }) => text || senderId === accountId,
+      );
+  }, [accountId, client, conversationId, hasPartner]);
 
   const messages = useMemo(
     () => [

@@ -113,3 +113,13 @@ test('older pages complete a long history after a restart', async () => {
   await jest.advanceTimersByTimeAsync(1000);
   expect(getHistoryTexts(client)).toEqual(texts);
 });
+
+test('a photo that fails three times is marked failed and releases later text', async () => {
+  const client = startClient('1');
+  client.api.uploadFile.mockRejectedValue(new ApiError(0, { code: 'network_error' }));
+  await client.outbox.addEntry(CONVERSATION_ID, { photoUri: 'file:photo.jpg' });
+  await client.sendText('caption');
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(getServerContents()).toEqual(['caption']);
+  expect(client.outbox.store.getState()).toMatchObject([{ errorCode: 'network_error' }]);
+});

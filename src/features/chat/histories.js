@@ -92,7 +92,14 @@ export function createHistories({ api, storage, onMessage }) {
     addMessages(conversationId, page.items, { hasOlder: Boolean(page.nextCursor) });
   }
 
+  async function retainMessages(conversationId, shouldRetain) {
+    await restoration;
+    const history = getHistory(conversationId);
+    setHistory(conversationId, { ...history, messages: history.messages.filter(shouldRetain) });
+  }
+
   return {
+    retainMessages,
     store,
     restoration,
     addMessages,

@@ -6,6 +6,7 @@ import { uploadPhoto } from '../photos/api';
 
 const STORAGE_KEY = 'outbox';
 const DEFAULT_RETRY_SECONDS = 5;
+const MAX_UPLOAD_ATTEMPT_COUNT = 3;
 const TRANSIENT_ERROR_CODES = ['network_error', 'rate_limited', 'internal_error', 'storage_full'];
 
 /**
@@ -59,12 +60,19 @@ export function createOutbox({ api, storage, files, connection }) {
 
   async function sendQueuedEntries() {
     await restoration;
+    let uploadFailureCount = 0;
     try {
       while (connection.isOpen()) {
         const entry = store.getState().find(({ errorCode }) => !errorCode);
         if (!entry) return;
         const refusal = await sendEntry(entry);
-        if (TRANSIENT_ERROR_CODES.includes(refusal?.code)) {
+        const isFailedUpload = refusal && entry.photoUri && !entry.photoUrl;
+        uploadFailureCount = isFailedUpload ? uploadFailureCount + 1 : 0;
+        // A photo that keeps failing, or is over the hourly limit, must not delay the texts.
+        const isUploadAbandoned =
+          uploadFailureCount >= MAX_UPLOAD_ATTEMPT_COUNT ||
+          (isFailedUpload && refusal.retryAfterSeconds);
+        if (TRANSIENT_ERROR_CODES.includes(refusal?.code) && !isUploadAbandoned) {
           await waitSeconds(refusal.retryAfterSeconds ?? DEFAULT_RETRY_SECONDS);
         } else if (refusal) {
           await updateEntry(entry.clientId, { errorCode: refusal.code });

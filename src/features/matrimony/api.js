@@ -17,7 +17,7 @@ export function useMatchProfile(profileId) {
 
 /** @returns {{data?: Schemas['MatchProfile'][]}} */
 export function useMatches(query, isEnabled) {
-  return usePagedQuery('/matrimony/search', { query, enabled: isEnabled, isPersisted: true });
+  return usePagedQuery('/matrimony/search', { query, enabled: isEnabled, isPersisted: !query.q });
 }
 
 /** Without `profileId`, creates a profile. */

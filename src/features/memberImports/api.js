@@ -12,9 +12,10 @@ export function useImportedMembers(query) {
   return usePagedQuery('/admin/imported-members', { query });
 }
 
-export function useDeleteImportedMember(rowId) {
+export function useDeleteImportedMember() {
   return useApiMutation(
-    (api) => api.delete('/admin/imported-members/{row_id}', { pathParams: { row_id: rowId } }),
+    (api, rowId) =>
+      api.delete('/admin/imported-members/{row_id}', { pathParams: { row_id: rowId } }),
     { invalidatedPaths: ['/admin'] },
   );
 }

@@ -9,7 +9,7 @@ import {
   restartApp,
   waitUntilStored,
 } from '../../../test/support/app';
-import { setConnected } from '../../../test/support/network';
+import { network, setConnected } from '../../../test/support/network';
 import { setUpServer } from '../../../test/support/server';
 
 const server = setUpServer();
@@ -69,4 +69,14 @@ test('a write while offline is refused with a toast', async () => {
   await pressControl('Phone number', 'switch');
   await expectText("You're offline. Try again when you're connected.");
   expect(screen.getByRole('switch', { name: 'Phone number' })).not.toBeChecked();
+});
+
+test('the offline banner shows while the server is unreachable', async () => {
+  await openDirectory();
+  const failRequest = () => new Response('', { status: 502 });
+  network.stubs = { '/health': failRequest, '/members': failRequest };
+  await fillField('Search by name or city', 'mee');
+  await expectText(/You're offline/);
+  network.stubs = {};
+  await expectNoText(/You're offline/);
 });

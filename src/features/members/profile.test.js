@@ -108,3 +108,10 @@ test('a language change reaches the server', async () => {
   await pressControl('हिन्दी', 'radio');
   await waitFor(async () => expect((await caller.sendRequest('GET', '/me')).language).toBe('hi'));
 });
+
+test('unedited fields follow a change made on another phone', async () => {
+  const { caller } = await openEditor();
+  await server.updateMember(caller, { fatherName: 'Mohanlal Ji', roles: ['member'] });
+  await screen.findByDisplayValue('Mohanlal Ji');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Anil Kumar');
+});

@@ -10,6 +10,8 @@ export function useRsvp(post) {
   const isAttending = answer?.status === 'attending';
   const attendeeCount = isAttending ? answer.attendeeCount : plannedCount;
   return {
+    // A copy from the list lacks the member's answer, which a new one would overwrite unseen.
+    isLoaded: post.ownRsvp !== undefined,
     status: answer?.status,
     attendeeCount,
     isSaving: setRsvp.isPending,

@@ -31,10 +31,7 @@ import { useListFilters } from '../../../../src/lib/useListFilters';
 
 function ImportedMemberRow({ row }) {
   const { t } = useTranslation();
-  const confirmDeletion = useConfirmedMutation(
-    useDeleteImportedMember(row.id),
-    'memberList.deletion',
-  );
+  const confirmDeletion = useConfirmedMutation(useDeleteImportedMember(), 'memberList.deletion');
   return (
     <ListRow
       leading={<Avatar name={row.name} />}
@@ -47,7 +44,7 @@ function ImportedMemberRow({ row }) {
           requiresNetwork
           label={`${t('common.delete')}: ${row.name}`}
           icon={Trash2Icon}
-          onPress={() => confirmDeletion({ name: row.name })}
+          onPress={() => confirmDeletion({ variables: row.id, name: row.name })}
         />
       }
     />

@@ -83,9 +83,9 @@ export default function MatchDetailScreen() {
   const { profileId, fromId } = useLocalSearchParams();
   const profileQuery = useMatchProfile(profileId);
   const { data: ownProfiles } = useOwnMatrimonyProfiles();
-  const { data: interests } = useInterests({ otherProfileId: profileId });
+  const { data: interests = [] } = useInterests({ otherProfileId: profileId });
   const isOwn = Boolean(profileQuery.data?.userId);
-  const interestFooter = ownProfiles && interests && (
+  const interestFooter = ownProfiles && (
     <InterestFooter
       profileId={profileId}
       ownProfile={ownProfiles.find(({ id }) => id === fromId) ?? ownProfiles[0]}

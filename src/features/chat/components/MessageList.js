@@ -5,8 +5,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView } from 'react-native';
 
+import { translateError } from '../../../api/errors';
 import { useSession } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
 import { QueryFallback } from '../../../components/ui/QueryBoundary';
 import { SkeletonBlock, SkeletonContainer } from '../../../components/ui/Skeleton';
 import { StatusMessage } from '../../../components/ui/StatusMessage';
@@ -38,12 +40,12 @@ function useReadMarker(conversationId, newestReceivedId) {
 export function MessageList({ conversation, onOpenActions }) {
   const { t } = useTranslation();
   const { accountId } = useSession();
-  const { messages, isLoaded, hasOlder, catchUpQuery, olderMessages } = useMessages(
-    conversation.id,
-  );
+  const { messages, isLoaded, hasOlder, catchUpQuery, olderMessages } = useMessages(conversation);
+  const newestReceivedId = messages.find(({ id, senderId }) => id && senderId !== accountId)?.id;
+  // Until the catch-up ends, earlier messages may be missing from the screen.
   useReadMarker(
     conversation.id,
-    messages.find(({ id, senderId }) => id && senderId !== accountId)?.id,
+    catchUpQuery.isSuccess && !catchUpQuery.isFetching && newestReceivedId,
   );
 
   if (messages.length === 0) {
@@ -83,6 +85,15 @@ export function MessageList({ conversation, onOpenActions }) {
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="px-4 py-1"
       onEndReached={() => hasOlder && !olderMessages.isPending && olderMessages.mutate()}
+      ListHeaderComponent={
+        catchUpQuery.isError && (
+          <Notice
+            tone="error"
+            message={translateError(catchUpQuery.error)}
+            action={{ label: t('common.retry'), onPress: catchUpQuery.refetch }}
+          />
+        )
+      }
       ListFooterComponent={
         hasOlder && (
           <Button

@@ -88,6 +88,7 @@ export function FacilityForm({ facility, children }) {
     draftName: `facility:${facility?.id}`,
     schema: facilitySchema,
     record: facility,
+    detectsConflicts: true,
     defaultValues: createFacilityValues(facility),
     onSubmit: saveFacility.mutateAsync,
   });

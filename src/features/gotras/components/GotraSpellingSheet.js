@@ -13,9 +13,14 @@ import { joinDetails } from '../../../lib/text';
 import { useSearchText } from '../../../lib/useSearchText';
 import { useGotraSpellings, useMergeGotra, useSplitSpelling } from '../api';
 
+/** A gotra that only applicants have has no name yet. */
+function getGotraTitle({ names, spellings }) {
+  return localizeName(names, spellings[0].text);
+}
+
 export function getGotraRowProps(gotra) {
   return {
-    title: localizeName(gotra.names),
+    title: getGotraTitle(gotra),
     subtitle: joinDetails(...gotra.spellings.map(({ text }) => text)),
   };
 }
@@ -28,7 +33,7 @@ export function GotraSpellingSheet({ gotra, onClose }) {
   const gotras = useGotraSpellings(search.query);
   const mergeGotra = useMergeGotra(gotra.id);
   const splitSpelling = useSplitSpelling();
-  const name = localizeName(gotra.names);
+  const name = getGotraTitle(gotra);
 
   async function confirmChange(mutation, recordId, action, otherName) {
     const isConfirmed = await requestConfirmation({
@@ -53,7 +58,7 @@ export function GotraSpellingSheet({ gotra, onClose }) {
             search={search}
             getRowProps={getGotraRowProps}
             onSelect={(target) =>
-              confirmChange(mergeGotra, target.id, 'merge', localizeName(target.names))
+              confirmChange(mergeGotra, target.id, 'merge', getGotraTitle(target))
             }
           />
         </>

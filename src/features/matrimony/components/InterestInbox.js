@@ -75,7 +75,9 @@ function InterestSection({ direction }) {
 
 export function InterestInbox() {
   const queryClient = useQueryClient();
-  const refreshControl = useRefreshControl(() => invalidatePaths(queryClient, ['/matrimony']));
+  const refreshControl = useRefreshControl((options) =>
+    invalidatePaths(queryClient, ['/matrimony'], options),
+  );
   return (
     <ScrollContent refreshControl={refreshControl}>
       <InterestSection direction="received" />

@@ -25,7 +25,7 @@ export function MemberHeading({ member }) {
   return (
     <View className="items-center gap-0.5">
       <Avatar name={member.name} photoUrl={member.photoUrl} size={104} className="mb-2" />
-      <AppText role="heading" variant="title" className="text-center">
+      <AppText role="heading" variant="title" className="w-full text-center">
         {member.name}
       </AppText>
       <AppText variant="secondary" className="text-center">

@@ -4,6 +4,7 @@ import MinusIcon from 'lucide-react-native/icons/minus';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../../api/connectivity';
 import constraints from '../../../api/constraints.json';
 import { AppText } from '../../../components/ui/AppText';
 import { Button, ButtonRow, IconButton } from '../../../components/ui/Button';
@@ -66,11 +67,13 @@ export function AttendanceCard({ post, rsvp }) {
 
 export function RsvpButtons({ rsvp }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
 
   function getButtonProps(status, unansweredTone) {
     const isChosen = rsvp.status === status;
     return {
       label: t(`news.answers.${status}`),
+      disabled: isOnline && !rsvp.isLoaded,
       tone: rsvp.status ? 'muted' : unansweredTone,
       ...(isChosen && { tone: 'inverse', icon: CheckIcon, isLoading: rsvp.isSaving }),
       onPress: () => rsvp.setStatus(status),

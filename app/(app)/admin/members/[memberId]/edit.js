@@ -22,7 +22,7 @@ function CorrectionForm({ profile }) {
   const { t } = useTranslation();
   const updateMember = useUpdateMember(profile.id);
   const form = useEditorForm({
-    draftName: `correction:${profile.id}`,
+    // No draftName, so that another member's hidden fields are not stored on the phone.
     schema: correctionSchema,
     defaultValues: {
       ...createProfileValues(profile),
