@@ -2,6 +2,7 @@ import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { Menu } from 'react-native-paper';
 
+import { useHardwareBack } from '../../lib/navigation';
 import { useDisclosure } from '../../lib/useDisclosure';
 import tokens from '../../theme/tokens.json';
 import { AppText } from './AppText';
@@ -13,6 +14,8 @@ import { Touchable } from './Touchable';
 export function ActionMenu({ actions }) {
   const { t } = useTranslation();
   const menu = useDisclosure();
+  // Paper's own handler lets the press also leave the screen.
+  useHardwareBack(menu.isOpen, menu.close);
   const anchor = (
     <IconButton label={t('common.moreActions')} icon={EllipsisIcon} onPress={menu.open} />
   );
@@ -23,6 +26,8 @@ export function ActionMenu({ actions }) {
       visible
       onDismiss={menu.close}
       anchorPosition="bottom"
+      // In edge-to-edge mode, the anchor's position already includes the status bar.
+      statusBarHeight={0}
       overlayAccessibilityLabel={t('common.close')}
       contentStyle={{ borderRadius: tokens.radius.field }}
       anchor={anchor}

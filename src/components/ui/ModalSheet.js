@@ -3,6 +3,7 @@ import XIcon from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHardwareBack } from '../../lib/navigation';
@@ -10,7 +11,7 @@ import tokens from '../../theme/tokens.json';
 import { useColors } from '../../theme/useColors';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
-import { FooterBar } from './Screen';
+import { StickyFooter } from './Screen';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const TOP_MARGIN = 24;
@@ -44,6 +45,7 @@ export function ModalSheet({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const sheetRef = useRef(null);
   const isMountedRef = useRef(false);
   const { pageMargin, gap } = tokens.size;
@@ -78,7 +80,11 @@ export function ModalSheet({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
         <View
           aria-modal
-          style={{ gap, paddingHorizontal: pageMargin, paddingBottom: insets.bottom + pageMargin }}
+          style={{
+            gap,
+            paddingHorizontal: pageMargin,
+            paddingBottom: Math.max(insets.bottom, keyboardHeight) + pageMargin,
+          }}
         >
           <View className="flex-row items-center gap-3">
             <AppText role="heading" variant="heading" className="flex-1">
@@ -90,7 +96,7 @@ export function ModalSheet({
           {children}
         </View>
       </BottomSheetScrollView>
-      {footer && <FooterBar>{footer}</FooterBar>}
+      {footer && <StickyFooter>{footer}</StickyFooter>}
     </BottomSheetModal>
   );
 }

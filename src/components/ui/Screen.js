@@ -64,9 +64,16 @@ export function FooterBar({ children }) {
   );
 }
 
+export function StickyFooter({ children }) {
+  return (
+    <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }}>
+      <FooterBar>{children}</FooterBar>
+    </KeyboardStickyView>
+  );
+}
+
 /** Scrolling content, with an optional `footer` that stays above the keyboard. */
 export function ScrollContent({ footer, refreshControl, children }) {
-  const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const { pageMargin, gap } = tokens.size;
   return (
@@ -85,11 +92,7 @@ export function ScrollContent({ footer, refreshControl, children }) {
       >
         {children}
       </KeyboardAwareScrollView>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <FooterBar>{footer}</FooterBar>
-        </KeyboardStickyView>
-      )}
+      {footer && <StickyFooter>{footer}</StickyFooter>}
     </>
   );
 }
