@@ -1,7 +1,9 @@
+const path = require('node:path');
+
 const tokens = require('./src/theme/tokens.json');
 
 module.exports = {
-  content: { relative: true, files: ['./app/**/*.js', './src/**/*.js'] },
+  content: ['app', 'src'].map((directory) => path.join(__dirname, directory, '**/*.js')),
   presets: [require('nativewind/preset')],
   // ThemeProvider switches the color variables, so no class uses the dark variant.
   darkMode: 'class',

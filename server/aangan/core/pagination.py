@@ -49,7 +49,7 @@ class SearchRequest(PageRequest):
 
 
 PageParameters = Annotated[PageRequest, Query()]
-SearchParameters = Annotated[SearchRequest, Query()]
+
 
 
 class Page(ApiModel, Generic[ItemType]):

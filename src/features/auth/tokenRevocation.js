@@ -20,7 +20,7 @@ export async function queueTokenRevocation({ secureStorage }, token) {
   );
 }
 
-export async function revokeQueuedTokens({ apiUrl, secureStorage }) {
+async function revokeQueuedTokens({ apiUrl, secureStorage }) {
   for (const token of await readQueuedTokens(secureStorage)) {
     const api = createApiClient({ apiUrl, token, onSessionEnd() {}, onNetworkError() {} });
     try {

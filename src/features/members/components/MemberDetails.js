@@ -17,7 +17,7 @@ import { joinDetails } from '../../../lib/text';
 import { formatPlace } from '../../gazetteer/places';
 import { formatGotra, formatLabelledGotra } from '../../gotras/gotraNames';
 
-export function formatMemberSummary(member) {
+function formatMemberSummary(member) {
   return joinDetails(formatLabelledGotra(member), formatPlace(member));
 }
 
