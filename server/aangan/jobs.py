@@ -4,6 +4,7 @@ from datetime import UTC
 
 from apscheduler.schedulers.background import BackgroundScheduler
 
+from aangan.account.deletion import delete_abandoned_accounts
 from aangan.auth.codes import delete_expired_codes
 from aangan.auth.devices import delete_idle_devices
 from aangan.backups import write_daily_backup
@@ -19,6 +20,7 @@ def delete_expired_data(services: Services) -> None:
     with services.database.begin_write() as session:
         delete_expired_codes(session)
         delete_idle_devices(session)
+        delete_abandoned_accounts(session)
         delete_expired_reports(session)
     delete_unreferenced_photos(services)
     services.database.truncate_write_ahead_log()

@@ -1,10 +1,10 @@
 """Deletion of an account. Foreign keys delete or anonymize every row that is not handled here."""
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import delete, exists, or_, select
 from sqlalchemy.orm import Session
 
 from aangan.auth.codes import anonymize_codes
-from aangan.auth.models import Account
+from aangan.auth.models import Account, Device
 from aangan.chat.models import Conversation, Message, Participant
 from aangan.core.records import get_record
 from aangan.facilities.models import CommitteeMember
@@ -47,3 +47,13 @@ def delete_account(session: Session, account_id: int) -> None:
         delete_rows_keyed_by_phone(session, member.name, account.phone)
     anonymize_codes(session, account.phone)
     session.execute(delete(Account).where(Account.id == account_id))
+
+
+def delete_abandoned_accounts(session: Session) -> None:
+    """Delete the numbers that signed in, made no profile and are signed out again."""
+    session.execute(
+        delete(Account).where(
+            ~exists().where(Member.id == Account.id),
+            ~exists().where(Device.account_id == Account.id),
+        )
+    )
