@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
+
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import timers from 'node:timers';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -25,6 +28,13 @@ Object.assign(globalThis, globalThis.nodeNetworking);
 // Responses from a real server arrive between act() scopes.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+// The cache's garbage collection timers would keep Node running for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => timers.setTimeout(callback, delay).unref(),
+  clearTimeout: timers.clearTimeout,
+  setInterval: timers.setInterval,
+  clearInterval: timers.clearInterval,
 });
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -9,6 +9,7 @@ import {
   waitUntilStored,
 } from '../../../test/support/app';
 import { setUpServer } from '../../../test/support/server';
+import { createRange } from '../../lib/arrays';
 
 const server = setUpServer();
 
@@ -84,4 +85,14 @@ test('signing out erases the account from the phone', async () => {
   await screen.findByText('Welcome to Aangan');
   expect(await readStoredText()).not.toContain('account:');
   expect(files.eraseAccountFiles).toHaveBeenCalled();
+});
+
+test('after five incorrect codes, the member is told to ask for a new one', async () => {
+  const code = server.readCode(await openCodeScreen());
+  for (const offset of createRange(1, 5)) {
+    await fillField('6-digit code', String(1_000_000 + Number(code) + offset).slice(1));
+    await screen.findByText(/That code isn't right/);
+  }
+  await fillField('6-digit code', code);
+  await expectText('Too many wrong tries. Please ask for a new code.');
 });

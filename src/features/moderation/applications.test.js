@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { expectText, fillField, launchApp, pressControl } from '../../../test/support/app';
 import { setUpServer } from '../../../test/support/server';
@@ -42,4 +42,9 @@ test('a rejected applicant can resubmit', async () => {
   await pressControl('Edit details');
   await pressControl('Save and send again');
   await expectText('Waiting for approval');
+});
+
+test('the running server sends the approval SMS', async () => {
+  const { phone } = await server.createMember();
+  await waitFor(() => expect(server.smsMessages.get(phone)).toMatch('approved'));
 });
