@@ -79,7 +79,7 @@ function createDriver(page, preview, language) {
       await waitUntilIdle();
     },
     fillField: (label, text) => page.getByLabel(t(label), { exact: true }).last().fill(text),
-    waitForText: (label) => page.getByText(t(label)).first().waitFor(),
+    waitForText: (label) => page.getByText(t(label)).filter({ visible: true }).first().waitFor(),
     choosePhoto: () => chooseFile('photos.library', path.join(ROOT_DIRECTORY, 'assets/icon.png')),
     async disconnectNetwork() {
       await page.context().setOffline(true);

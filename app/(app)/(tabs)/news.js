@@ -76,6 +76,7 @@ export default function NewsScreen() {
         }
         emptyState={
           <StatusMessage
+            isCompact
             icon={NewspaperIcon}
             title={t('news.emptyTitle')}
             message={t('news.emptyMessage')}

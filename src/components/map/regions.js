@@ -1,5 +1,7 @@
 const KM_PER_DEGREE = 111.2;
 const MARGIN_FACTOR = 1.25;
+// Leaves room for the markers on the outermost points.
+const FIT_MARGIN_FACTOR = 1.5;
 const MIN_SPAN_DEGREES = 0.004;
 
 export function createRegion({ lat, lng }, radiusKm) {
@@ -10,7 +12,7 @@ export function createRegion({ lat, lng }, radiusKm) {
 
 function measureRange(values) {
   const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
-  const span = Math.max((maximum - minimum) * MARGIN_FACTOR, MIN_SPAN_DEGREES);
+  const span = Math.max((maximum - minimum) * FIT_MARGIN_FACTOR, MIN_SPAN_DEGREES);
   return [(minimum + maximum) / 2, Math.min(span, 180)];
 }
 

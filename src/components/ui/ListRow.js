@@ -38,7 +38,7 @@ export function RowGroup({ isInset, children }) {
 export function RowText({ title, titleColor, subtitle, subtitleLineCount }) {
   return (
     <View className="flex-1">
-      <AppText weight="semibold" color={titleColor}>
+      <AppText weight="semibold" color={titleColor} numberOfLines={4}>
         {title}
       </AppText>
       {[subtitle]

@@ -5,7 +5,7 @@ import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ClusteredMap } from '../../../components/map/ClusteredMap';
 import { OwnPositionMarker } from '../../../components/map/MapMarkers';
@@ -25,6 +25,7 @@ import { MemberRow } from '../../members/components/MemberRow';
 import { useNearbyMap, useNearbyMembers } from '../api';
 
 const RADII_KM = [5, 10, 25, 50];
+const MAP_TO_WINDOW_HEIGHT_RATIO = 0.28;
 
 function SharingInvitation({ position }) {
   const { t } = useTranslation();
@@ -53,6 +54,7 @@ function renderNearbyRow(member) {
 
 export function NearbyResults({ position }) {
   const { t } = useTranslation();
+  const mapHeight = useWindowDimensions().height * MAP_TO_WINDOW_HEIGHT_RATIO;
   const [{ radius, selectedPoint }, setArea] = useState({ radius: 10 });
   const { data: map } = useNearbyMap({ ...position, radius });
   const members = useNearbyMembers({ ...position, radius, geohash: selectedPoint?.geohash });
@@ -66,7 +68,7 @@ export function NearbyResults({ position }) {
 
   const header = (
     <>
-      <View className="h-64 overflow-hidden rounded-card bg-surfaceMuted">
+      <View className="overflow-hidden rounded-card bg-surfaceMuted" style={{ height: mapHeight }}>
         <ClusteredMap
           key={radius}
           initialRegion={createRegion(position, radius)}
