@@ -51,7 +51,6 @@ class SearchRequest(PageRequest):
 PageParameters = Annotated[PageRequest, Query()]
 
 
-
 class Page(ApiModel, Generic[ItemType]):
     items: list[ItemType]
     next_cursor: str | None
