@@ -1,6 +1,6 @@
 """Browsing of the imported list."""
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from aangan.core.pagination import KeysetQuery, Page
@@ -8,13 +8,16 @@ from aangan.core.search_query import separate_phone
 from aangan.member_imports.models import ImportedMember
 from aangan.member_imports.schemas import ImportedListRequest, ImportedMemberItem
 from aangan.members.models import Member
-from aangan.members.visibility import IS_ACTIVE_MEMBER
+from aangan.members.visibility import IS_INACTIVE_MEMBER
 from aangan.text_matching.honorifics import remove_honorifics
 from aangan.text_matching.normalization import split_words
 from aangan.text_matching.phonetics import compute_phonetic_keys
 from aangan.text_matching.terms import MAX_QUERY_WORD_COUNT
 
-HAS_JOINED = exists().where(Member.id == ImportedMember.member_id, IS_ACTIVE_MEMBER)
+HAS_JOINED = and_(
+    ImportedMember.member_id.is_not(None),
+    ImportedMember.member_id.not_in(select(Member.id).where(IS_INACTIVE_MEMBER)),
+)
 IMPORTED_STATEMENT = select(ImportedMember.__table__, HAS_JOINED.label("has_joined"))
 # Searching scans the list. A term table would make each import many times slower.
 LIST_QUERY = KeysetQuery(

@@ -1,6 +1,6 @@
 from datetime import date
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aangan.core.models import AUTOINCREMENT, Base, PrimaryKey
@@ -9,8 +9,13 @@ from aangan.members.models import Gender, Member
 
 class ImportedMember(Base):
     __tablename__ = "imported_members"
-    # Relatives share a phone number.
-    __table_args__ = (UniqueConstraint("phone", "normalized_name"), AUTOINCREMENT)
+    __table_args__ = (
+        # Relatives share a phone number.
+        UniqueConstraint("phone", "normalized_name"),
+        # A search scans this index in list order and reads only the matching rows.
+        Index(None, "sort_name", "id", "search_terms"),
+        AUTOINCREMENT,
+    )
 
     id: Mapped[PrimaryKey]
     phone: Mapped[str]
@@ -20,7 +25,7 @@ class ImportedMember(Base):
         ForeignKey(Member.id, ondelete="CASCADE"), index=True
     )
     prefill_attempt_count: Mapped[int] = mapped_column(default=0)
-    sort_name: Mapped[str] = mapped_column(index=True)
+    sort_name: Mapped[str]
     search_terms: Mapped[str]
     name: Mapped[str]
     gender: Mapped[Gender | None]

@@ -9,11 +9,12 @@ from aangan.gazetteer.service import compute_city_terms, find_city_keys
 from aangan.gotras.models import Gotra
 from aangan.gotras.schemas import GotraOption
 from aangan.gotras.service import find_gotra_id, search_gotras
-from aangan.members.models import MEMBER_SEARCH_INDEX, Member, MemberStatus
+from aangan.members.models import MEMBER_SEARCH_INDEX, Member
 from aangan.members.schemas import DirectoryRequest, PublicMember
 from aangan.members.visibility import (
     BLOCK_PARTNER_IDS,
     IS_ACTIVE_MEMBER,
+    IS_INACTIVE_MEMBER,
     VISIBLE_MEMBER_STATEMENT,
     build_public_member,
 )
@@ -33,10 +34,7 @@ DIRECTORY_QUERY = SearchQuery(
 MEMBER_COUNT = select(func.count()).select_from(Member)
 # SQLite counts a whole table by pages but a filtered one by rows, so the few others are subtracted.
 ACTIVE_MEMBER_COUNT = (
-    MEMBER_COUNT.scalar_subquery()
-    - MEMBER_COUNT.where(
-        Member.status.in_(sorted(set(MemberStatus) - {MemberStatus.ACTIVE}))
-    ).scalar_subquery()
+    MEMBER_COUNT.scalar_subquery() - MEMBER_COUNT.where(IS_INACTIVE_MEMBER).scalar_subquery()
 )
 COUNT_STATEMENT = select(
     ACTIVE_MEMBER_COUNT

@@ -28,6 +28,8 @@ BLOCK_PARTNER_IDS = union_all(
     select(Block.blocker_id).where(Block.blocked_id == VIEWER_ID),
 )
 IS_ACTIVE_MEMBER = Member.status == MemberStatus.ACTIVE
+# Lists the statuses, because an inequality could not use an index.
+IS_INACTIVE_MEMBER = Member.status.in_(sorted(set(MemberStatus) - {MemberStatus.ACTIVE}))
 IS_VISIBLE_MEMBER = and_(IS_ACTIVE_MEMBER, Member.id.not_in(BLOCK_PARTNER_IDS))
 
 # Selects the input of `get_public_fields`. Callers add their joins and `IS_VISIBLE_MEMBER`.

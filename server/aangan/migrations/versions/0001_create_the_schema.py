@@ -399,7 +399,9 @@ def upgrade() -> None:
             batch_op.f("ix_imported_members_member_id"), ["member_id"], unique=False
         )
         batch_op.create_index(
-            batch_op.f("ix_imported_members_sort_name"), ["sort_name"], unique=False
+            batch_op.f("ix_imported_members_sort_name_id_search_terms"),
+            ["sort_name", "id", "search_terms"],
+            unique=False,
         )
 
     op.create_table(
