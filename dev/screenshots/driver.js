@@ -75,7 +75,11 @@ function createDriver(page, preview, language) {
     chooseFile,
     async openApp(appPath) {
       await page.goto(preview.appUrl + appPath, { timeout: BUNDLE_TIMEOUT_MS });
-      await page.locator('[role=button], [role=heading], [role=progressbar]').first().waitFor();
+      await page
+        .locator('[role=button], [role=heading], [role=progressbar]')
+        .filter({ visible: true })
+        .first()
+        .waitFor();
       await waitUntilIdle();
     },
     fillField: (label, text) => page.getByLabel(t(label), { exact: true }).last().fill(text),
