@@ -25,9 +25,13 @@ export async function replaceQueryData(queryClient, queryKey, data) {
 }
 
 /** Marks as stale every query whose path starts with one of `pathPrefixes`. */
-export function invalidatePaths(queryClient, pathPrefixes, options) {
+export async function invalidatePaths(queryClient, pathPrefixes, options) {
   const predicate = ({ queryKey: [path] }) =>
     pathPrefixes.some((prefix) => path.startsWith(prefix));
+  // invalidateQueries restarts a read in flight only if the query already has data.
+  await queryClient.cancelQueries({
+    predicate: (query) => predicate(query) && query.state.data === undefined,
+  });
   return queryClient.invalidateQueries({ predicate }, options);
 }
 
