@@ -23,6 +23,8 @@ function createThemes(colors, paperTheme, navigationTheme) {
         surfaceVariant: colors.surfaceMuted,
         onSurfaceVariant: colors.textSecondary,
         error: colors.error,
+        // Matches the backdrop of the bottom sheets.
+        backdrop: 'rgba(0, 0, 0, 0.5)',
         elevation: {
           ...paperTheme.colors.elevation,
           level2: colors.surface,

@@ -97,7 +97,11 @@ export function PagedList({
       ItemSeparatorComponent={isGrouped ? RowDivider : CardSpacer}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       ListEmptyComponent={
-        hasUsableData(query) ? emptyState : <QueryFallback query={query} skeleton={skeleton} />
+        hasUsableData(query) ? (
+          emptyState
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} isCompact={Boolean(header)} />
+        )
       }
       ListFooterComponent={items.length > 0 ? <NextPageStatus query={query} /> : null}
       onEndReached={loadNextPage}

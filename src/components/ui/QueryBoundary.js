@@ -21,11 +21,12 @@ export function hasUsableData(query) {
 }
 
 /** The loading, offline or error state of a query without usable data. */
-export function QueryFallback({ query, skeleton }) {
+export function QueryFallback({ query, skeleton, isCompact }) {
   const { t } = useTranslation();
   if (isAccessError(query.error)) {
     return (
       <StatusMessage
+        isCompact={isCompact}
         icon={CircleOffIcon}
         title={t('states.goneTitle')}
         message={translateError(query.error)}
@@ -36,6 +37,7 @@ export function QueryFallback({ query, skeleton }) {
   if (query.isPaused) {
     return (
       <StatusMessage
+        isCompact={isCompact}
         icon={WifiOffIcon}
         title={t('states.offlineTitle')}
         message={t('states.offlineMessage')}
@@ -46,6 +48,7 @@ export function QueryFallback({ query, skeleton }) {
   if (query.isError) {
     return (
       <StatusMessage
+        isCompact={isCompact}
         icon={CircleAlertIcon}
         tone="error"
         title={t('states.errorTitle')}
