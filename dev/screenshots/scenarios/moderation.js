@@ -14,7 +14,7 @@ module.exports = [
   { name: 'admin-activity', login, path: '/admin/activity' },
   ...createScenarios(
     { name: 'admin-gotras', login, path: '/admin/gotras' },
-    { spellings: { interact: ({ page }) => page.getByText('Goel').click() } },
+    { spellings: ({ page }) => page.getByText('Goel').click() },
   ),
   ...createScenarios(
     { name: 'admin-applicants', login, path: '/admin/applicants' },
