@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { useStackOptions } from '../../src/components/navigation/useStackOptions';
 import { ProfileLoadingScreen } from '../../src/features/account/components/ProfileLoadingScreen';
+import { usePendingDeepLink } from '../../src/features/account/deepLinks';
 import { useAccountStage } from '../../src/features/account/useAccountStage';
 import { ChatProvider } from '../../src/features/chat/ChatProvider';
 import { usePushEvents, usePushRegistration } from '../../src/features/notifications/push';
@@ -10,6 +11,7 @@ import { usePushEvents, usePushRegistration } from '../../src/features/notificat
 export const unstable_settings = { anchor: '(tabs)' };
 
 function MemberNavigator() {
+  usePendingDeepLink();
   usePushRegistration();
   usePushEvents();
   return (
