@@ -17,6 +17,7 @@ import {
 } from '../../dev/scripts/processes';
 import { PHOTO_URI } from './fakeAdapters';
 
+const CODE_PATTERN = /\d{6}/;
 const DEFAULT_PROFILE = {
   name: 'Anil Agrawal',
   gender: 'male',
@@ -31,14 +32,14 @@ const DEFAULT_PROFILE = {
 
 /** The production server on an empty database, with an SMS gateway on loopback. */
 class TestServer {
-  smsMessages = new Map();
+  smsMessages = [];
   isSmsGatewayAvailable = true;
   lastPhone = 9100000000;
 
   async start() {
     this.smsGateway = http.createServer((request, response) => {
       const [, phone, message] = request.url.split('/');
-      this.smsMessages.set(phone, decodeURIComponent(message));
+      this.smsMessages.push({ phone, text: decodeURIComponent(message) });
       response.writeHead(this.isSmsGatewayAvailable ? 200 : 502).end();
     });
     await once(this.smsGateway.listen(0, '127.0.0.1'), 'listening');
@@ -81,8 +82,13 @@ class TestServer {
     });
   }
 
+  /** Returns the last SMS to `phone` that matches `pattern`. A job can send others at any time. */
+  findSms(phone, pattern = CODE_PATTERN) {
+    return this.smsMessages.findLast((sms) => sms.phone === phone && pattern.test(sms.text))?.text;
+  }
+
   readCode(phone) {
-    return this.smsMessages.get(phone).match(/\d{6}/)[0];
+    return this.findSms(phone).match(CODE_PATTERN)[0];
   }
 
   allocatePhone() {

@@ -46,7 +46,7 @@ test('an incorrect code shows the remaining attempt count', async () => {
 
 test('a pasted SMS signs in', async () => {
   const phone = await openCodeScreen();
-  await fillField('6-digit code', server.smsMessages.get(phone));
+  await fillField('6-digit code', server.findSms(phone));
   await expectText('Introduce yourself');
 });
 

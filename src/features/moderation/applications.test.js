@@ -46,5 +46,5 @@ test('a rejected applicant can resubmit', async () => {
 
 test('the running server sends the approval SMS', async () => {
   const { phone } = await server.createMember();
-  await waitFor(() => expect(server.smsMessages.get(phone)).toMatch('approved'));
+  await waitFor(() => expect(server.findSms(phone, /approved/)).toBeDefined());
 });
