@@ -11,14 +11,17 @@ import { useAuditEntries } from '../../../src/features/moderation/api';
 import { i18n } from '../../../src/i18n';
 import { formatDayAndTime } from '../../../src/lib/dates';
 
-function renderAuditEntry({ action, actorName, memberName, createdAt }) {
+function renderAuditEntry({ action, actorName, memberName, recordName, createdAt }) {
   const formerMember = i18n.t('common.formerMember');
   const actor =
     action === 'admin_granted_by_operator' ? i18n.t('admin.operator') : (actorName ?? formerMember);
   return (
     <ListRow
       leading={<Avatar name={actor} />}
-      title={i18n.t(`admin.actions.${action}`, { name: memberName ?? formerMember })}
+      title={i18n.t(`admin.actions.${action}`, {
+        name: recordName ?? memberName ?? formerMember,
+        context: recordName ? 'named' : undefined,
+      })}
       subtitle={[actor, formatDayAndTime(createdAt)]}
     />
   );

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from aangan.auth.models import Device
 from aangan.chat.models import Message
 from aangan.core.models import Base
-from aangan.core.pagination import AnySelect
+from aangan.core.rows import AnySelect
 from aangan.core.schemas import ApiModel
 from aangan.families.models import Family, FamilyPerson
 from aangan.matrimony.models import Interest

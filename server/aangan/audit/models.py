@@ -47,4 +47,6 @@ class AuditEntry(Base):
     member_id: Mapped[int | None] = mapped_column(
         ForeignKey(Account.id, ondelete="SET NULL"), index=True
     )
+    # The post or facility that `action` names. It has no foreign key, since the table varies.
+    record_id: Mapped[int | None]
     created_at: Mapped[CreationTime]

@@ -3,7 +3,6 @@
 import json
 from collections.abc import Sequence
 from datetime import timedelta
-from typing import cast
 
 from sqlalchemy import and_, bindparam, func, or_, select
 from sqlalchemy.orm import Session, aliased
@@ -12,9 +11,9 @@ from aangan.chat.errors import ChatUnavailableError, OwnChatDisabledError
 from aangan.chat.models import Conversation, Message, Participant
 from aangan.chat.schemas import ChatMessage, ConversationItem
 from aangan.core.json_arrays import is_in_json_array
-from aangan.core.pagination import AnyRow, KeysetQuery, Page, PageRequest
+from aangan.core.pagination import KeysetQuery, Page, PageRequest
 from aangan.core.rate_limits import RateLimit, check_row_limit
-from aangan.core.records import fetch_row
+from aangan.core.rows import AnyRow, fetch_count, fetch_row, fetch_rows
 from aangan.media.service import format_optional_photo_url
 from aangan.members.models import Member
 from aangan.members.visibility import (
@@ -57,7 +56,7 @@ LIST_QUERY = KeysetQuery(
 )
 IS_REQUESTED_CONVERSATION = Participant.conversation_id == bindparam("conversation_id")
 DETAIL_STATEMENT = CONVERSATION_STATEMENT.where(IS_REQUESTED_CONVERSATION)
-PARTICIPANT_STATEMENT = select(Participant).where(
+PARTICIPANT_STATEMENT = select(Participant.__table__).where(
     IS_VISIBLE_PARTICIPATION, IS_REQUESTED_CONVERSATION
 )
 ALLOW_CHAT_STATEMENT = select(Member.allow_chat).where(
@@ -90,9 +89,8 @@ def build_conversation_items(
     session: Session, viewer_id: int, rows: Sequence[AnyRow]
 ) -> list[ConversationItem]:
     partners = get_visible_members(session, viewer_id, [row.partner_id for row in rows])
-    message_rows = session.execute(
-        LAST_MESSAGE_STATEMENT, {"message_ids": json.dumps([row.last_message_id for row in rows])}
-    )
+    message_ids = json.dumps([row.last_message_id for row in rows])
+    message_rows = fetch_rows(session, LAST_MESSAGE_STATEMENT, message_ids=message_ids)
     messages = {row.id: build_chat_message(row) for row in message_rows}
     return [
         ConversationItem(
@@ -120,17 +118,14 @@ def get_conversation(session: Session, viewer_id: int, conversation_id: int) -> 
     return build_conversation_items(session, viewer_id, [row])[0]
 
 
-def get_participant(session: Session, viewer_id: int, conversation_id: int) -> Participant:
-    return cast(
-        Participant,
-        fetch_row(
-            session, PARTICIPANT_STATEMENT, viewer_id=viewer_id, conversation_id=conversation_id
-        )[0],
+def fetch_participant(session: Session, viewer_id: int, conversation_id: int) -> AnyRow:
+    return fetch_row(
+        session, PARTICIPANT_STATEMENT, viewer_id=viewer_id, conversation_id=conversation_id
     )
 
 
 def count_unread_messages(session: Session, viewer_id: int) -> int:
-    return session.execute(UNREAD_COUNT_STATEMENT, {"viewer_id": viewer_id}).scalar_one()
+    return fetch_count(session, UNREAD_COUNT_STATEMENT, viewer_id=viewer_id)
 
 
 def find_conversation_id(session: Session, member_id: int, partner_id: int) -> int | None:

@@ -7,7 +7,7 @@ from aangan.chat.conversations import (
     IS_REQUESTED_CONVERSATION,
     IS_VISIBLE_PARTICIPATION,
     build_chat_message,
-    get_participant,
+    fetch_participant,
     require_chat_partner,
 )
 from aangan.chat.frames import OutgoingMessage, ReadMarker
@@ -44,7 +44,7 @@ RESENT_MESSAGE_STATEMENT = select(Message.__table__).where(
 def list_messages(
     session: Session, viewer_id: int, conversation_id: int, request: MessageListRequest
 ) -> Page[ChatMessage]:
-    get_participant(session, viewer_id, conversation_id)
+    fetch_participant(session, viewer_id, conversation_id)
     return MESSAGE_QUERY.fetch_page(
         session,
         request,
@@ -91,7 +91,10 @@ def queue_message_push(
 
 
 def mark_messages_read(session: Session, reader_id: int, marker: ReadMarker) -> Participant:
-    participant = get_participant(session, reader_id, marker.conversation_id)
+    fetch_participant(session, reader_id, marker.conversation_id)
+    participant = session.get_one(
+        Participant, {"conversation_id": marker.conversation_id, "member_id": reader_id}
+    )
     message_id = session.scalar(
         select(func.max(Message.id)).where(
             Message.conversation_id == marker.conversation_id,

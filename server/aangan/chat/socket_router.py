@@ -4,13 +4,12 @@ from typing import Any
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException
 from fastapi.concurrency import run_in_threadpool
-from fastapi.security import HTTPAuthorizationCredentials
 
 from aangan.chat.frame_handlers import handle_frame
 from aangan.core.errors import ApiError
 from aangan.core.services import AppServices, Services
 from aangan.core.sockets import ACCESS_CHANGED_CLOSE_CODE, SocketConnection
-from aangan.members.access import Viewer, require_active_member
+from aangan.members.access import Viewer, authenticate_member
 
 router = APIRouter()
 
@@ -28,21 +27,19 @@ async def send_frames(websocket: WebSocket, connection: SocketConnection) -> Non
             await websocket.send_text(await connection.frames.get())
 
 
-async def authenticate_handshake(websocket: WebSocket, services: Services) -> Viewer:
-    scheme, _, token = websocket.headers.get("Authorization", "").partition(" ")
-    credentials = HTTPAuthorizationCredentials(scheme=scheme, credentials=token)
+async def authenticate_handshake(websocket: WebSocket) -> Viewer:
     try:
-        return await require_active_member(services, credentials)
+        return await authenticate_member(websocket)
     except ApiError as error:
         raise WebSocketException(ACCESS_CHANGED_CLOSE_CODE, error.code) from None
 
 
 @router.websocket("/ws")
 async def serve_socket(websocket: WebSocket, services: AppServices) -> None:
-    viewer = await authenticate_handshake(websocket, services)
+    viewer = await authenticate_handshake(websocket)
     with services.sockets.register_connection(viewer.id, viewer.device_id) as connection:
         # A revocation between the first check and the registration would not close this socket.
-        await authenticate_handshake(websocket, services)
+        await authenticate_handshake(websocket)
         await websocket.accept()
         tasks: list[asyncio.Future[Any]] = [
             asyncio.create_task(receive_frames(websocket, services, connection)),

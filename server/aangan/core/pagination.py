@@ -8,16 +8,14 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Query
 from pydantic import Field, FiniteFloat, TypeAdapter, model_validator
-from sqlalchemy import ColumnElement, Row, Select, bindparam, tuple_
-from sqlalchemy.orm import QueryableAttribute, Session
+from sqlalchemy import ColumnElement, bindparam, tuple_
+from sqlalchemy.orm import Session
 
 from aangan.core.errors import InvalidFieldsError
+from aangan.core.rows import AnyColumn, AnyRow, AnySelect, fetch_rows
 from aangan.core.schemas import MAX_SQLITE_INTEGER, ApiModel, SearchText, Timestamp
 
 ItemType = TypeVar("ItemType")
-AnyRow = Row[*tuple[Any, ...]]
-AnySelect = Select[*tuple[Any, ...]]
-AnyColumn = ColumnElement[Any] | QueryableAttribute[Any]
 Filters = Mapping[str, ColumnElement[bool]]
 
 CURSOR_VALUE_TYPES: dict[type, Any] = {
@@ -133,11 +131,8 @@ class KeysetQuery:
         filter_names = tuple(name for name in self._filters if parameters.get(name) is not None)
         statement = self._get_statement(filter_names, has_cursor=bool(cursor_values))
         cursor_parameters = dict(zip(self._cursor_names, cursor_values, strict=False))
-        # The connection skips the ORM's result processing, which column selects do not need.
-        return (
-            session.connection()
-            .execute(statement, {**parameters, **cursor_parameters, "row_limit": row_limit})
-            .all()
+        return fetch_rows(
+            session, statement, **parameters, **cursor_parameters, row_limit=row_limit
         )
 
     def get_sort_values(self, row: AnyRow) -> tuple[Any, ...]:

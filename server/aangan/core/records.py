@@ -3,12 +3,11 @@
 from collections.abc import Mapping
 from typing import Any, TypeVar
 
-from sqlalchemy import ColumnExpressionArgument, exists, func, select
+from sqlalchemy import ColumnExpressionArgument, ScalarSelect, exists, func, select
 from sqlalchemy.orm import Session
 
 from aangan.core.errors import NotFoundError
 from aangan.core.models import Base
-from aangan.core.pagination import AnyRow, AnySelect
 
 ModelType = TypeVar("ModelType", bound=Base)
 
@@ -20,23 +19,22 @@ def get_record(session: Session, model: type[ModelType], record_id: int) -> Mode
     return record
 
 
+def select_count(
+    model: type[Base], *conditions: ColumnExpressionArgument[bool]
+) -> ScalarSelect[int]:
+    return select(func.count()).select_from(model).where(*conditions).scalar_subquery()
+
+
 def count_records(
     session: Session, model: type[Base], *conditions: ColumnExpressionArgument[bool]
 ) -> int:
-    return session.execute(select(func.count()).select_from(model).where(*conditions)).scalar_one()
+    return session.execute(select(select_count(model, *conditions))).scalar_one()
 
 
 def has_record(
     session: Session, *conditions: ColumnExpressionArgument[bool], **parameters: Any
 ) -> bool:
     return session.execute(select(exists().where(*conditions)), parameters).scalar_one()
-
-
-def fetch_row(session: Session, statement: AnySelect, **ids: int) -> AnyRow:
-    row = session.execute(statement, ids).first()
-    if row is None:
-        raise NotFoundError(f"no visible record for {ids}")
-    return row
 
 
 def set_attributes(record: Base, values: Mapping[str, Any]) -> None:

@@ -14,8 +14,12 @@ class SearchIndex:
     Word prefixes are terms too. FTS5 would sort every match of a common prefix for each page.
     """
 
-    def __init__(self, table_name: str, id_column: InstrumentedAttribute[int]) -> None:
+    def __init__(
+        self, table_name: str, id_column: InstrumentedAttribute[int], has_pair_terms: bool = False
+    ) -> None:
+        """`has_pair_terms` declares that every document includes its `compute_pair_terms`."""
         self.id_column = id_column
+        self.has_pair_terms = has_pair_terms
         self.table = Table(
             table_name,
             Base.metadata,

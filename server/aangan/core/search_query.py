@@ -8,20 +8,12 @@ from sqlalchemy import Select, Table, bindparam, exists, func, select
 from sqlalchemy.orm import Session
 
 from aangan.core.json_arrays import expand_json_array, is_in_json_array
-from aangan.core.pagination import (
-    AnyColumn,
-    AnyRow,
-    AnySelect,
-    CursorCodec,
-    Filters,
-    KeysetQuery,
-    RowPage,
-    SearchRequest,
-)
+from aangan.core.pagination import CursorCodec, Filters, KeysetQuery, RowPage, SearchRequest
 from aangan.core.phone_numbers import parse_mobile_phone
+from aangan.core.rows import AnyColumn, AnyRow, AnySelect, fetch_rows
 from aangan.core.search_index import SearchIndex
 from aangan.text_matching.terms import (
-    MAX_QUERY_WORD_COUNT,
+    MAX_GROUP_COUNT,
     Clause,
     TagFinder,
     TermGroup,
@@ -67,7 +59,7 @@ def build_scan_filters(terms: Table) -> Filters:
         "driving_term": terms.c.term == bindparam("driving_term"),
         "excluded_ids": ~is_in_json_array(terms.c.document_id, "excluded_ids"),
     }
-    for index in range(MAX_QUERY_WORD_COUNT - 1):
+    for index in range(MAX_GROUP_COUNT - 1):
         other_terms = terms.alias()
         filters[f"group_{index}"] = exists().where(
             is_in_json_array(other_terms.c.term, f"group_{index}"),
@@ -113,6 +105,7 @@ class SearchQuery:
         )
         self._frequency_statement = build_frequency_statement(terms)
         self._find_tags = find_tags
+        self._has_pair_terms = index.has_pair_terms
 
     def fetch_page(self, session: Session, request: SearchRequest, **parameters: Any) -> RowPage:
         if not request.q:
@@ -163,15 +156,18 @@ class SearchQuery:
         }
 
     def _plan_levels(self, session: Session, search_text: str) -> list[set[IndexScan]]:
-        levels = build_match_levels(search_text, self._find_tags)
+        levels = build_match_levels(search_text, self._find_tags, self._has_pair_terms)
         clauses = [clause for level in levels for clause in level]
         terms = {term for clause in clauses for group in clause for term in group}
         has_several_words = any(len(clause) > 1 for clause in clauses)
-        parameters = {
-            "terms": json.dumps(list(terms)),
-            "max_frequency": MAX_COUNTED_FREQUENCY if has_several_words else 1,
-        }
-        frequencies = dict(session.execute(self._frequency_statement, parameters).all())
+        frequencies = dict(
+            fetch_rows(
+                session,
+                self._frequency_statement,
+                terms=json.dumps(list(terms)),
+                max_frequency=MAX_COUNTED_FREQUENCY if has_several_words else 1,
+            )
+        )
         scans_by_level: list[set[IndexScan]] = []
         for level in levels:
             scans_by_level.append(plan_scans(level, frequencies).difference(*scans_by_level))

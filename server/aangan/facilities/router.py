@@ -80,4 +80,4 @@ def update_facility(
 def delete_facility(facility_id: Id, viewer: Administrator, services: AppServices) -> None:
     with services.database.begin_write() as session:
         session.delete(get_record(session, Facility, facility_id))
-        record_action(session, AuditAction.FACILITY_DELETED, viewer.id)
+        record_action(session, AuditAction.FACILITY_DELETED, viewer.id, record_id=facility_id)

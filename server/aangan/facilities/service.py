@@ -9,8 +9,9 @@ from aangan.audit.models import AuditAction
 from aangan.audit.service import record_action
 from aangan.core.dates import get_current_time
 from aangan.core.errors import ForbiddenError
-from aangan.core.pagination import AnyRow, Page
-from aangan.core.records import fetch_row, get_record, has_record, set_attributes
+from aangan.core.pagination import Page
+from aangan.core.records import get_record, has_record, set_attributes
+from aangan.core.rows import AnyRow, fetch_row, fetch_rows
 from aangan.core.search_query import SearchQuery
 from aangan.facilities.errors import EditConflictError
 from aangan.facilities.models import (
@@ -87,7 +88,7 @@ def get_facility_fields(row: AnyRow) -> dict[str, Any]:
 
 def get_facility(session: Session, facility_id: int) -> FacilityDetail:
     fields = get_facility_fields(fetch_row(session, DETAIL_STATEMENT, facility_id=facility_id))
-    committee_rows = session.execute(COMMITTEE_STATEMENT, {"facility_id": facility_id})
+    committee_rows = fetch_rows(session, COMMITTEE_STATEMENT, facility_id=facility_id)
     return FacilityDetail(
         **fields, committee=[CommitteeEntry(**row._asdict()) for row in committee_rows]
     )
@@ -130,7 +131,7 @@ def create_facility(session: Session, editor: Viewer, body: FacilityCreate) -> i
     facility = get_editable_facility(session, editor, existing_id) if existing_id else Facility()
     save_facility(session, editor.id, facility, body)
     if not existing_id:
-        record_action(session, AuditAction.FACILITY_CREATED, editor.id)
+        record_action(session, AuditAction.FACILITY_CREATED, editor.id, record_id=facility.id)
         if editor.is_representative:
             session.add(FacilityAssignment(member_id=editor.id, facility_id=facility.id))
     return facility.id
@@ -143,7 +144,7 @@ def update_facility(
     if body.updated_at not in (None, facility.updated_at):
         raise EditConflictError(f"updatedAt is outdated; the stored value is {facility.updated_at}")
     save_facility(session, editor.id, facility, body)
-    record_action(session, AuditAction.FACILITY_UPDATED, editor.id)
+    record_action(session, AuditAction.FACILITY_UPDATED, editor.id, record_id=facility.id)
 
 
 def can_view_photo(session: Session, _viewer: Viewer, photo_id: str) -> bool:

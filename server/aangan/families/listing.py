@@ -3,7 +3,7 @@
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, aliased
 
-from aangan.core.pagination import AnyRow
+from aangan.core.rows import AnyRow, fetch_rows
 from aangan.families.models import Family, FamilyPerson
 from aangan.families.schemas import FamilyInvitation, FamilyListing, FamilyPersonItem, OwnFamily
 from aangan.members.models import Member
@@ -43,7 +43,7 @@ def get_family_listing(
     session: Session, viewer_id: int, member_id: int, is_own_view: bool = False
 ) -> FamilyListing | None:
     """In their own view, a member always sees themselves, and the head sees everyone."""
-    rows = session.execute(PEOPLE_STATEMENT, {"member_id": member_id}).all()
+    rows = fetch_rows(session, PEOPLE_STATEMENT, member_id=member_id)
     if not rows:
         return None
     family = rows[0]
@@ -74,5 +74,5 @@ def get_family_listing(
 
 def get_own_family(session: Session, viewer_id: int) -> OwnFamily:
     family = get_family_listing(session, viewer_id, viewer_id, is_own_view=True)
-    rows = session.execute(INVITATION_STATEMENT, {"viewer_id": viewer_id})
+    rows = fetch_rows(session, INVITATION_STATEMENT, viewer_id=viewer_id)
     return OwnFamily(family=family, invitations=[FamilyInvitation(**row._asdict()) for row in rows])

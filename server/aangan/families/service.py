@@ -7,7 +7,8 @@ from sqlalchemy.orm import Session
 
 from aangan.core.dates import get_current_time
 from aangan.core.errors import ForbiddenError, NotFoundError
-from aangan.core.records import count_records, fetch_row, get_record, set_attributes
+from aangan.core.records import count_records, get_record, set_attributes
+from aangan.core.rows import fetch_row
 from aangan.families.errors import AlreadyInFamilyError, FamilyFullError
 from aangan.families.listing import INVITATION_STATEMENT
 from aangan.families.models import Family, FamilyPerson, Relation

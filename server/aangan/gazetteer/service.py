@@ -79,15 +79,18 @@ def get_city_index() -> MemoryIndex[City]:
     return MemoryIndex((city, city.spellings) for city in get_cities().values())
 
 
-@lru_cache(maxsize=4096)
 def search_cities(search_text: str, limit: int) -> Sequence[City]:
     return get_city_index().search_items(search_text, limit)
 
 
+def list_city_texts(row: PlaceRow) -> list[str]:
+    city = get_cities().get(row.city_key)
+    return [row.city, *(city.list_names() if city else ())]
+
+
 def compute_city_terms(row: PlaceRow) -> set[str]:
     """The key is a term too, through which `find_city_keys` matches the city's aliases."""
-    city = get_cities().get(row.city_key)
-    return {row.city_key, *compute_document_terms([row.city, *(city.list_names() if city else ())])}
+    return {row.city_key, *compute_document_terms(list_city_texts(row))}
 
 
 def get_place_fields(row: PlaceRow) -> dict[str, Any]:

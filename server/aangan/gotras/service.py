@@ -8,8 +8,8 @@ from sqlalchemy import ColumnElement, bindparam, func, select, update
 from sqlalchemy.orm import Session
 
 from aangan.core.errors import InvalidFieldsError
-from aangan.core.pagination import AnyRow
 from aangan.core.records import get_record
+from aangan.core.rows import AnyRow
 from aangan.core.schemas import LocalizedNames
 from aangan.gotras.models import Gotra, GotraColumns, GotraSpelling
 from aangan.gotras.schemas import GotraOption

@@ -4,8 +4,8 @@ from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.orm import Session
 
 from aangan.chat.models import Participant
-from aangan.core.pagination import AnyRow, KeysetQuery, Page
-from aangan.core.records import fetch_row
+from aangan.core.pagination import KeysetQuery, Page
+from aangan.core.rows import AnyRow, fetch_count, fetch_row
 from aangan.matrimony.models import Interest, InterestStatus, MatrimonyProfile
 from aangan.matrimony.schemas import InterestItem, InterestListRequest
 from aangan.matrimony.visibility import (
@@ -82,4 +82,4 @@ def list_interests(
 
 
 def count_pending_interests(session: Session, viewer_id: int) -> int:
-    return session.execute(PENDING_COUNT_STATEMENT, {"viewer_id": viewer_id}).scalar_one()
+    return fetch_count(session, PENDING_COUNT_STATEMENT, viewer_id=viewer_id)

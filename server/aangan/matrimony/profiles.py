@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from aangan.core.dates import calculate_age
 from aangan.core.errors import ForbiddenError, InvalidFieldsError
 from aangan.core.records import has_record, set_attributes
+from aangan.core.rows import fetch_rows
 from aangan.core.schemas import MAX_SQLITE_INTEGER
 from aangan.gazetteer.service import resolve_city_key
 from aangan.gotras.service import adopt_gotra_name, resolve_gotra
@@ -36,7 +37,7 @@ OWN_PROFILES_STATEMENT = MATCH_STATEMENT.where(IS_OWN_PROFILE).order_by(Matrimon
 def list_own_profiles(session: Session, owner_id: int) -> list[MatchProfile]:
     return [
         build_match_profile(row, owner_id)
-        for row in session.execute(OWN_PROFILES_STATEMENT, {"viewer_id": owner_id})
+        for row in fetch_rows(session, OWN_PROFILES_STATEMENT, viewer_id=owner_id)
     ]
 
 

@@ -32,6 +32,9 @@ HAS_MINIMUM_AGE = or_(
         for gender in Gender
     )
 )
+FIRST_PROFILE_STATEMENT = (
+    select(MatrimonyProfile).where(IS_OWN_PROFILE).order_by(MatrimonyProfile.id).limit(1)
+)
 MATCH_QUERY = SearchQuery(
     MATRIMONY_SEARCH_INDEX,
     MATCH_STATEMENT.where(
@@ -59,11 +62,7 @@ def get_searcher(
 ) -> MatrimonyProfile | Member:
     if profile_id:
         return get_managed_profile(session, viewer_id, profile_id)
-    first_profile = session.scalar(
-        select(MatrimonyProfile)
-        .where(MatrimonyProfile.owner_id == viewer_id)
-        .order_by(MatrimonyProfile.id)
-    )
+    first_profile = session.scalar(FIRST_PROFILE_STATEMENT, {"viewer_id": viewer_id})
     return first_profile or get_record(session, Member, viewer_id)
 
 

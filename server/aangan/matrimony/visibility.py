@@ -4,8 +4,8 @@ from sqlalchemy import and_, bindparam, case, exists, or_, select
 from sqlalchemy.orm import Session, aliased
 
 from aangan.core.dates import calculate_age
-from aangan.core.pagination import AnyRow
-from aangan.core.records import fetch_row, has_record
+from aangan.core.records import has_record
+from aangan.core.rows import AnyRow, fetch_row
 from aangan.gazetteer.service import get_place_fields
 from aangan.gotras.models import Gotra
 from aangan.gotras.service import GOTRA_NAME_COLUMNS, get_gotra_fields

@@ -19,7 +19,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from aangan.core.models import Base
-from aangan.core.pagination import AnyRow
+from aangan.core.rows import AnyRow
 from aangan.media.models import Photo, PhotoPurpose
 from aangan.media.service import attach_photo, format_photo_url
 

@@ -4,6 +4,7 @@ from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from aangan.core.pagination import KeysetQuery, Page
+from aangan.core.records import select_count
 from aangan.core.search_query import separate_phone
 from aangan.member_imports.models import ImportedMember
 from aangan.member_imports.schemas import ImportedListRequest, ImportedMemberItem
@@ -14,9 +15,14 @@ from aangan.text_matching.normalization import split_words
 from aangan.text_matching.phonetics import compute_phonetic_keys
 from aangan.text_matching.terms import MAX_QUERY_WORD_COUNT
 
-HAS_JOINED = and_(
-    ImportedMember.member_id.is_not(None),
-    ImportedMember.member_id.not_in(select(Member.id).where(IS_INACTIVE_MEMBER)),
+IS_UNMATCHED = ImportedMember.member_id.is_(None)
+HAS_INACTIVE_MEMBER = ImportedMember.member_id.in_(select(Member.id).where(IS_INACTIVE_MEMBER))
+HAS_JOINED = and_(~IS_UNMATCHED, ~HAS_INACTIVE_MEMBER)
+# Each of these counts reads an index range, whereas `HAS_JOINED` is evaluated for every row.
+JOINED_COUNT = (
+    select_count(ImportedMember)
+    - select_count(ImportedMember, IS_UNMATCHED)
+    - select_count(ImportedMember, HAS_INACTIVE_MEMBER)
 )
 IMPORTED_STATEMENT = select(ImportedMember.__table__, HAS_JOINED.label("has_joined"))
 # Searching scans the list. A term table would make each import many times slower.

@@ -9,7 +9,7 @@ from openpyxl import Workbook
 from openpyxl.cell import WriteOnlyCell
 from openpyxl.utils import get_column_letter
 
-from aangan.core.pagination import AnyRow
+from aangan.core.rows import AnyRow
 from aangan.gazetteer.places import get_state_names
 
 TITLES_BY_FIELD = {

@@ -1,11 +1,13 @@
 """Listing, filtering and searching of members."""
 
-from sqlalchemy import and_, bindparam, exists, func, select
+from sqlalchemy import and_, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from aangan.core.pagination import Page
+from aangan.core.records import select_count
+from aangan.core.rows import fetch_count
 from aangan.core.search_query import SearchQuery
-from aangan.gazetteer.service import compute_city_terms, find_city_keys
+from aangan.gazetteer.service import find_city_keys, list_city_texts
 from aangan.gotras.models import Gotra
 from aangan.gotras.schemas import GotraOption
 from aangan.gotras.service import find_gotra_id, search_gotras
@@ -18,7 +20,7 @@ from aangan.members.visibility import (
     VISIBLE_MEMBER_STATEMENT,
     build_public_member,
 )
-from aangan.text_matching.terms import compute_document_terms
+from aangan.text_matching.terms import compute_document_terms, compute_pair_terms
 
 DIRECTORY_QUERY = SearchQuery(
     MEMBER_SEARCH_INDEX,
@@ -31,22 +33,20 @@ DIRECTORY_QUERY = SearchQuery(
     },
     find_city_keys,
 )
-MEMBER_COUNT = select(func.count()).select_from(Member)
 # SQLite counts a whole table by pages but a filtered one by rows, so the few others are subtracted.
-ACTIVE_MEMBER_COUNT = (
-    MEMBER_COUNT.scalar_subquery() - MEMBER_COUNT.where(IS_INACTIVE_MEMBER).scalar_subquery()
-)
+ACTIVE_MEMBER_COUNT = select_count(Member) - select_count(Member, IS_INACTIVE_MEMBER)
 COUNT_STATEMENT = select(
     ACTIVE_MEMBER_COUNT
-    - MEMBER_COUNT.where(
-        Member.id.in_(BLOCK_PARTNER_IDS), IS_ACTIVE_MEMBER.is_(True)
-    ).scalar_subquery()
+    - select_count(Member, Member.id.in_(BLOCK_PARTNER_IDS), IS_ACTIVE_MEMBER.is_(True))
 )
 
 
 def compute_member_terms(member: Member) -> set[str]:
-    city_terms = compute_city_terms(member) if member.shows_city else set()
-    return compute_document_terms([member.name]) | city_terms
+    city_texts, tags = (
+        (list_city_texts(member), [member.city_key]) if member.shows_city else ([], [])
+    )
+    texts = [member.name, *city_texts]
+    return {*tags, *compute_document_terms(texts), *compute_pair_terms(texts, tags)}
 
 
 def index_member(session: Session, member: Member) -> None:
@@ -65,7 +65,7 @@ def list_members(session: Session, viewer_id: int, request: DirectoryRequest) ->
 
 
 def count_visible_members(session: Session, viewer_id: int) -> int:
-    return int(session.execute(COUNT_STATEMENT, {"viewer_id": viewer_id}).scalar_one())
+    return fetch_count(session, COUNT_STATEMENT, viewer_id=viewer_id)
 
 
 def list_gotras(session: Session, search_text: str) -> list[GotraOption]:

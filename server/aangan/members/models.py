@@ -78,7 +78,7 @@ class Member(PlaceColumns, GotraColumns, Base):
     created_at: Mapped[CreationTime]
 
 
-MEMBER_SEARCH_INDEX = SearchIndex("member_search_terms", Member.id)
+MEMBER_SEARCH_INDEX = SearchIndex("member_search_terms", Member.id, has_pair_terms=True)
 
 
 class Block(Base):

@@ -6,7 +6,7 @@ from sqlalchemy import JSON, Select, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from aangan.auth.models import Account
-from aangan.core.pagination import AnyColumn, AnyRow
+from aangan.core.rows import AnyColumn, AnyRow, fetch_rows
 from aangan.gazetteer.service import get_place_fields
 from aangan.gotras.models import Gotra
 from aangan.gotras.service import GOTRA_NAME_COLUMNS, get_gotra_fields
@@ -45,9 +45,10 @@ def get_profile_fields(row: AnyRow) -> dict[str, Any]:
 
 
 def get_own_profile(session: Session, account_id: int) -> OwnProfile:
-    row = session.execute(PROFILE_DETAIL_STATEMENT, {"member_id": account_id}).first()
-    if row is None:
+    rows = fetch_rows(session, PROFILE_DETAIL_STATEMENT, member_id=account_id)
+    if not rows:
         raise ProfileNotFoundError(f"account {account_id} has no profile")
+    (row,) = rows
     visibilities = {
         field_name: Visibility.EVERYONE if getattr(row, f"shows_{field_name}") else Visibility.NONE
         for field_name in Privacy.model_fields

@@ -10,8 +10,8 @@ from sqlalchemy.orm import Session
 from aangan.auth.models import Account
 from aangan.core.errors import NotFoundError
 from aangan.core.json_arrays import is_in_json_array
-from aangan.core.pagination import AnyRow
-from aangan.core.records import fetch_row, has_record
+from aangan.core.records import has_record
+from aangan.core.rows import AnyRow, fetch_row, fetch_rows
 from aangan.gazetteer.service import get_place_fields
 from aangan.gotras.models import Gotra
 from aangan.gotras.service import GOTRA_NAME_COLUMNS, get_gotra_fields
@@ -98,8 +98,8 @@ def get_visible_members(
     session: Session, viewer_id: int, member_ids: Sequence[int | None]
 ) -> dict[int | None, PublicMember]:
     """Return members by id. Ids that are None or invisible to the viewer have no entry."""
-    rows = session.execute(
-        MEMBER_BATCH_STATEMENT, {"viewer_id": viewer_id, "member_ids": json.dumps(member_ids)}
+    rows = fetch_rows(
+        session, MEMBER_BATCH_STATEMENT, viewer_id=viewer_id, member_ids=json.dumps(member_ids)
     )
     return {row.id: build_public_member(row) for row in rows}
 

@@ -4,8 +4,8 @@ from sqlalchemy import bindparam, exists, select, union_all
 from sqlalchemy.orm import Session
 
 from aangan.auth.models import Account
-from aangan.core.pagination import AnyRow, KeysetQuery, Page
-from aangan.core.records import fetch_row
+from aangan.core.pagination import KeysetQuery, Page
+from aangan.core.rows import AnyRow, fetch_row
 from aangan.core.search_query import SearchQuery, separate_phone
 from aangan.gazetteer.service import find_city_keys
 from aangan.member_imports.models import ImportedMember

@@ -97,4 +97,7 @@ class AuditItem(ApiModel):
     action: AuditAction
     actor_name: str | None
     member_name: str | None
+    record_name: Annotated[
+        str | None, Field(description="Of the post or facility, while it exists")
+    ]
     created_at: datetime

@@ -3,11 +3,12 @@
 import json
 from typing import NamedTuple
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import JSON, and_, func, select
 from sqlalchemy.orm import Session
 
 from aangan.core.json_arrays import expand_json_array, is_in_json_array
-from aangan.core.pagination import AnyRow, AnySelect, CursorCodec, KeysetQuery, Page, RowPage
+from aangan.core.pagination import CursorCodec, KeysetQuery, Page, RowPage
+from aangan.core.rows import AnyRow, fetch_rows
 from aangan.geo.distance import calculate_distance_km
 from aangan.geo.geohash import list_covering_prefixes
 from aangan.members.models import Member
@@ -26,20 +27,22 @@ CURSOR_CODEC = CursorCodec([float, str, str, int])
 
 IS_OTHER_VISIBLE_MEMBER = and_(IS_VISIBLE_MEMBER, Member.id != VIEWER_ID)
 PREFIXES = expand_json_array("prefixes")
-POSITION_STATEMENT: AnySelect = (
+PREFIX_POSITIONS = (
     select(Member.geohash, Member.lat, Member.lng, func.count())
-    .select_from(PREFIXES)
-    # The outer join makes the prefixes the outer loop. "~" sorts after every geohash character.
-    .outerjoin(
-        Member,
-        and_(
-            Member.geohash.between(PREFIXES.c.value, PREFIXES.c.value.concat("~")),
-            IS_OTHER_VISIBLE_MEMBER,
-        ),
-    )
+    # "~" sorts after every geohash character.
+    .where(Member.geohash.between(PREFIXES.c.value, PREFIXES.c.value.concat("~")))
+    .where(IS_OTHER_VISIBLE_MEMBER)
     .group_by(Member.geohash)
-    .having(func.count(Member.id) > 0)
+    .correlate(PREFIXES)
+    .subquery()
 )
+# One array of positions for each prefix. Grouping within a prefix follows the index, whereas one
+# GROUP BY over all prefixes would sort every member.
+POSITION_STATEMENT = select(
+    select(func.json_group_array(func.json_array(*PREFIX_POSITIONS.c), type_=JSON)).label(
+        "positions"
+    )
+).select_from(PREFIXES)
 RANKED_GEOHASHES = expand_json_array("geohashes")
 POSITION_RANK = (
     select(RANKED_GEOHASHES.c.key)
@@ -67,12 +70,13 @@ def list_positions(
 ) -> list[Position]:
     """Return the occupied positions within `radius_km`, nearest first."""
     prefixes = [geohash] if geohash else list_covering_prefixes(center.lat, center.lng, radius_km)
-    rows = session.connection().execute(
-        POSITION_STATEMENT, {"viewer_id": viewer_id, "prefixes": json.dumps(prefixes)}
+    rows = fetch_rows(
+        session, POSITION_STATEMENT, viewer_id=viewer_id, prefixes=json.dumps(prefixes)
     )
     positions = (
         Position(calculate_distance_km(center.lat, center.lng, lat, lng), cell, lat, lng, count)
-        for cell, lat, lng, count in rows.all()
+        for row in rows
+        for cell, lat, lng, count in row.positions
     )
     return sorted(position for position in positions if position.distance_km <= radius_km)
 

@@ -10,8 +10,9 @@ from aangan.audit.models import AuditAction
 from aangan.audit.service import record_action
 from aangan.core.dates import get_current_time, get_end_of_day_in_india
 from aangan.core.errors import InvalidFieldsError
-from aangan.core.pagination import AnyRow, KeysetQuery, Page
-from aangan.core.records import fetch_row, get_record, has_record, set_attributes
+from aangan.core.pagination import KeysetQuery, Page
+from aangan.core.records import get_record, has_record, set_attributes
+from aangan.core.rows import AnyRow, fetch_row, fetch_rows
 from aangan.media.models import PhotoPurpose
 from aangan.media.service import attach_photo, format_optional_photo_url
 from aangan.members.access import Viewer
@@ -72,7 +73,7 @@ def list_posts(session: Session, request: PostListRequest) -> Page[PostSummary]:
 
 
 def get_upcoming_events(session: Session) -> UpcomingEvents:
-    rows = session.execute(UPCOMING_STATEMENT, {"current_time": get_current_time()}).all()
+    rows = fetch_rows(session, UPCOMING_STATEMENT, current_time=get_current_time())
     week_end = get_current_time() + timedelta(days=7)
     return UpcomingEvents(
         next_event=build_post_summary(rows[0]) if rows else None,
@@ -121,7 +122,7 @@ def create_post(session: Session, author_id: int, body: PostCreate) -> int:
     session.add(post)
     session.flush()
     create_broadcast(session, NotificationKind.POST_PUBLISHED, post.id, post.title)
-    record_action(session, AuditAction.POST_CREATED, author_id)
+    record_action(session, AuditAction.POST_CREATED, author_id, record_id=post.id)
     return post.id
 
 
@@ -130,13 +131,13 @@ def update_post(session: Session, editor_id: int, post_id: int, body: PostUpdate
     apply_post_changes(session, editor_id, post, body)
     if session.is_modified(post):
         update_notification_body(session, NotificationKind.POST_PUBLISHED, post_id, post.title)
-        record_action(session, AuditAction.POST_UPDATED, editor_id)
+        record_action(session, AuditAction.POST_UPDATED, editor_id, record_id=post_id)
 
 
 def delete_post(session: Session, editor_id: int, post_id: int) -> None:
     session.delete(get_record(session, Post, post_id))
     delete_notifications(session, NotificationKind.POST_PUBLISHED, post_id)
-    record_action(session, AuditAction.POST_DELETED, editor_id)
+    record_action(session, AuditAction.POST_DELETED, editor_id, record_id=post_id)
 
 
 def can_view_photo(session: Session, _viewer: Viewer, photo_id: str) -> bool:

@@ -3,8 +3,9 @@
 from sqlalchemy import and_, func, or_, select
 from sqlalchemy.orm import Session
 
-from aangan.core.pagination import AnyRow, KeysetQuery, Page, PageRequest
+from aangan.core.pagination import KeysetQuery, Page, PageRequest
 from aangan.core.records import get_record
+from aangan.core.rows import AnyRow, fetch_count
 from aangan.core.schemas import LocalizedNames
 from aangan.members.models import Member
 from aangan.members.visibility import VIEWER_ID
@@ -59,7 +60,7 @@ def list_notifications(
 
 
 def count_unread_notifications(session: Session, viewer_id: int) -> int:
-    return session.execute(UNREAD_COUNT_STATEMENT, {"viewer_id": viewer_id}).scalar_one()
+    return fetch_count(session, UNREAD_COUNT_STATEMENT, viewer_id=viewer_id)
 
 
 def mark_notifications_read(session: Session, viewer_id: int, last_read_id: int) -> None:

@@ -3,8 +3,9 @@ from collections.abc import Sequence
 from sqlalchemy import bindparam, exists, func, or_, select
 from sqlalchemy.orm import Session
 
-from aangan.core.pagination import AnyRow, Page
-from aangan.core.records import fetch_row, get_record
+from aangan.core.pagination import Page
+from aangan.core.records import get_record
+from aangan.core.rows import AnyRow, fetch_row
 from aangan.core.search_query import SearchQuery
 from aangan.gazetteer.service import (
     compute_city_terms,

@@ -81,6 +81,7 @@ class PhoneticKeys(NamedTuple):
     strict: str
     folded: str
     loose: str
+    consonants: str
 
 
 def apply_rules(rules: Rules, word: str) -> str:
@@ -93,10 +94,10 @@ def apply_rules(rules: Rules, word: str) -> str:
 def compute_phonetic_keys(word: str) -> PhoneticKeys:
     strict_key = apply_rules(STRICT_RULES, romanize_word(word))
     folded_key = apply_rules(FOLDED_RULES, strict_key)
-    loose_key = apply_rules(LOOSE_RULES, folded_key)
-    if len(loose_key) < MIN_CONSONANT_KEY_LENGTH:
+    loose_key = consonants = apply_rules(LOOSE_RULES, folded_key)
+    if len(consonants) < MIN_CONSONANT_KEY_LENGTH:
         loose_key = apply_rules(SHORT_LOOSE_RULES, folded_key)
-    return PhoneticKeys(strict_key, folded_key, loose_key)
+    return PhoneticKeys(strict_key, folded_key, loose_key, consonants)
 
 
 def compute_name_keys(name: str) -> PhoneticKeys:

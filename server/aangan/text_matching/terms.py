@@ -1,16 +1,21 @@
 """The terms under which a text is indexed, and those that a search looks up."""
 
-from collections.abc import Callable, Iterable, Iterator
-from functools import lru_cache
+from collections.abc import Callable, Collection, Iterable, Iterator
+from functools import cache, lru_cache
 from itertools import pairwise
 from typing import NamedTuple
 
 from aangan.text_matching.honorifics import remove_honorifics
 from aangan.text_matching.normalization import split_words
+from aangan.text_matching.pairs import compute_document_pairs, compute_search_pairs
 from aangan.text_matching.phonetics import compute_phonetic_keys
 
 MAX_QUERY_WORD_COUNT = 6
+# One group for each word, and one of pair terms.
+MAX_GROUP_COUNT = MAX_QUERY_WORD_COUNT + 1
 MAX_WORD_LENGTH = 30
+LEVEL_COUNT = 6
+FOLDED_LEVEL = 2
 
 # A document satisfies a group if it has any of the group's terms.
 TermGroup = tuple[str, ...]
@@ -33,6 +38,12 @@ class WordTerms(NamedTuple):
     loose: str
     typed_prefix: str
     folded_prefix: str
+
+
+class WordMatch(NamedTuple):
+    word: str
+    terms: TermGroup
+    tags: TermGroup
 
 
 @lru_cache(maxsize=1024)
@@ -66,19 +77,33 @@ def compute_document_terms(texts: Iterable[str]) -> set[str]:
     return document_terms
 
 
-def list_groups_by_level(word: str, find_tags: TagFinder) -> tuple[TermGroup, ...]:
-    """Return the terms that satisfy `word` at each level, from the closest match to the loosest."""
+def compute_pair_terms(texts: Iterable[str], tags: Collection[str]) -> set[str]:
+    words = (word[:MAX_WORD_LENGTH] for word, _ in list_document_words(texts))
+    return compute_document_pairs(words, tags)
+
+
+def list_matches_by_level(word: str, find_tags: TagFinder) -> list[WordMatch]:
+    """Return what satisfies `word` at each level, from the closest match to the loosest."""
     terms = compute_word_terms(word)
     tags = tuple(find_tags(word, False))
     prefix_tags = tuple(find_tags(word, True))
-    return (
-        (terms.typed,),
-        (terms.strict,),
-        (terms.folded, *tags),
-        (terms.folded, terms.typed_prefix, *tags),
-        (terms.folded_prefix, terms.typed_prefix, *prefix_tags),
-        (terms.loose, terms.folded_prefix, terms.typed_prefix, *prefix_tags),
-    )
+    return [
+        WordMatch(word, (terms.typed,), ()),
+        WordMatch(word, (terms.strict,), ()),
+        WordMatch(word, (terms.folded,), tags),
+        WordMatch(word, (terms.folded, terms.typed_prefix), tags),
+        WordMatch(word, (terms.folded_prefix, terms.typed_prefix), prefix_tags),
+        WordMatch(word, (terms.loose, terms.folded_prefix, terms.typed_prefix), prefix_tags),
+    ]
+
+
+def build_clause(matches: Collection[WordMatch], has_pair_terms: bool) -> Clause:
+    groups = tuple(match.terms + match.tags for match in matches)
+    if not has_pair_terms or len(matches) == 1:
+        return groups
+    pair_terms = compute_search_pairs([(match.word, match.tags) for match in matches])
+    # Among equally frequent groups, the first one drives the scan.
+    return (tuple(pair_terms), *groups) if pair_terms else groups
 
 
 def list_spacing_variants(words: list[str]) -> list[list[str]]:
@@ -96,18 +121,26 @@ def remove_initials_and_suffixes(words: list[str]) -> list[str]:
     return [stem for stem in stems if len(stem) > 2] or words
 
 
-def build_match_levels(search_text: str, find_tags: TagFinder = find_no_tags) -> list[list[Clause]]:
+def build_match_levels(
+    search_text: str, find_tags: TagFinder = find_no_tags, has_pair_terms: bool = False
+) -> list[list[Clause]]:
     """Return the clauses of each level. The last level applies only if no other level matches."""
     words = split_words(search_text)[:MAX_QUERY_WORD_COUNT]
     if not words:
         return []
 
-    def list_clauses_by_level(variant: list[str]) -> list[Clause]:
-        return list(zip(*(list_groups_by_level(word, find_tags) for word in variant), strict=True))
+    @cache
+    def get_matches(word: str) -> list[WordMatch]:
+        return list_matches_by_level(word, find_tags)
 
-    variant_clauses = map(list_clauses_by_level, list_spacing_variants(words))
-    levels = [list(clauses) for clauses in zip(*variant_clauses, strict=True)]
-    levels[-1].append(list_clauses_by_level(remove_initials_and_suffixes(words))[2])
+    def build_level_clause(variant: list[str], level: int) -> Clause:
+        return build_clause([get_matches(word)[level] for word in variant], has_pair_terms)
+
+    variants = list_spacing_variants(words)
+    levels = [
+        [build_level_clause(variant, level) for variant in variants] for level in range(LEVEL_COUNT)
+    ]
+    levels[-1].append(build_level_clause(remove_initials_and_suffixes(words), FOLDED_LEVEL))
     # The stored name may have initials for the given names that were typed in full.
     *given_names, surname = remove_honorifics(words)
     initial_groups = [(compute_word_terms(name[0]).typed,) for name in given_names]

@@ -131,3 +131,16 @@ def test_directory_sorts_both_scripts_together(search_names):
 def test_city_alias_matches_while_typing(community, viewer):
     member = community.create_member(city="Bengaluru", state="IN-KA")
     assert viewer.list_values("/members", "id", q="anil bang") == [member.id]
+
+
+@pytest.mark.parametrize("search_text", ["prakash bombay", "bomb praka", "मुंबई प्रकाश"])
+def test_name_is_found_together_with_a_city_alias(community, viewer, search_text):
+    member = community.create_member(name="Prakash Jain", city="Mumbai", state="IN-MH")
+    assert viewer.list_values("/members", "id", q=search_text) == [member.id]
+
+
+@pytest.mark.parametrize(
+    "search_text", ["sac mittal", "mittal sac", "sachin sachi", "sachn mitl", "सचिन मित"]
+)
+def test_two_words_match_at_every_level(search_names, search_text):
+    assert search_names(search_text, "Sachin Mittal") == ["Sachin Mittal"]
