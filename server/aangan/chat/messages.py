@@ -1,6 +1,6 @@
 """Storing, listing and reading of messages."""
 
-from sqlalchemy import bindparam, func, insert, select, update
+from sqlalchemy import bindparam, exists, func, insert, select, update
 from sqlalchemy.orm import Session
 
 from aangan.chat.conversations import (
@@ -14,11 +14,10 @@ from aangan.chat.frames import OutgoingMessage, ReadMarker
 from aangan.chat.models import Message, Participant
 from aangan.chat.schemas import ChatMessage, MessageListRequest
 from aangan.core.pagination import KeysetQuery, Page
-from aangan.core.records import get_record, has_record
+from aangan.core.records import get_record
 from aangan.core.schemas import MAX_SQLITE_INTEGER
 from aangan.media.models import PhotoPurpose
-from aangan.media.service import attach_photo
-from aangan.members.access import Viewer
+from aangan.media.service import PHOTO_ID, attach_photo
 from aangan.members.models import Member
 from aangan.notifications.kinds import NotificationKind
 from aangan.notifications.service import notify_member
@@ -38,6 +37,11 @@ ACTIVITY_STATEMENT = update(Participant).where(
 )
 RESENT_MESSAGE_STATEMENT = select(Message.__table__).where(
     Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
+)
+CAN_VIEW_PHOTO = exists().where(
+    Message.photo_id == PHOTO_ID,
+    Message.conversation_id == Participant.conversation_id,
+    IS_VISIBLE_PARTICIPATION,
 )
 
 
@@ -103,13 +107,3 @@ def mark_messages_read(session: Session, reader_id: int, marker: ReadMarker) -> 
     )
     participant.last_read_message_id = max(participant.last_read_message_id, message_id or 0)
     return participant
-
-
-def can_view_photo(session: Session, viewer: Viewer, photo_id: str) -> bool:
-    return has_record(
-        session,
-        Message.photo_id == photo_id,
-        Message.conversation_id == Participant.conversation_id,
-        IS_VISIBLE_PARTICIPATION,
-        viewer_id=viewer.id,
-    )

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.orm import Session
 
 from aangan.audit.models import AuditAction
@@ -10,7 +10,7 @@ from aangan.audit.service import record_action
 from aangan.core.dates import get_current_time
 from aangan.core.errors import ForbiddenError
 from aangan.core.pagination import Page
-from aangan.core.records import get_record, has_record, set_attributes
+from aangan.core.records import get_record, set_attributes
 from aangan.core.rows import AnyRow, fetch_row, fetch_rows
 from aangan.core.search_query import SearchQuery
 from aangan.facilities.errors import EditConflictError
@@ -65,6 +65,7 @@ COMMITTEE_STATEMENT = (
     .where(CommitteeMember.facility_id == bindparam("facility_id"))
     .order_by(CommitteeMember.order)
 )
+CAN_VIEW_PHOTO = exists().where(FACILITY_ALBUMS.contains_photo)
 
 
 def list_facilities(session: Session, request: FacilityListRequest) -> Page[FacilitySummary]:
@@ -145,7 +146,3 @@ def update_facility(
         raise EditConflictError(f"updatedAt is outdated; the stored value is {facility.updated_at}")
     save_facility(session, editor.id, facility, body)
     record_action(session, AuditAction.FACILITY_UPDATED, editor.id, record_id=facility.id)
-
-
-def can_view_photo(session: Session, _viewer: Viewer, photo_id: str) -> bool:
-    return has_record(session, FACILITY_ALBUMS.contains_photo(photo_id))

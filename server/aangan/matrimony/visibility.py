@@ -4,7 +4,6 @@ from sqlalchemy import and_, bindparam, case, exists, or_, select
 from sqlalchemy.orm import Session, aliased
 
 from aangan.core.dates import calculate_age
-from aangan.core.records import has_record
 from aangan.core.rows import AnyRow, fetch_row
 from aangan.gazetteer.service import get_place_fields
 from aangan.gotras.models import Gotra
@@ -12,7 +11,6 @@ from aangan.gotras.service import GOTRA_NAME_COLUMNS, get_gotra_fields
 from aangan.matrimony.models import MATRIMONY_ALBUMS, Interest, InterestStatus, MatrimonyProfile
 from aangan.matrimony.schemas import MatchProfile
 from aangan.media.albums import get_album_photo_urls
-from aangan.members.access import Viewer
 from aangan.members.models import Block, Member
 from aangan.members.visibility import IS_ACTIVE_MEMBER, VIEWER_ID
 
@@ -51,6 +49,7 @@ MATCH_STATEMENT = (
 VIEWABLE_PROFILE_STATEMENT = MATCH_STATEMENT.where(
     MatrimonyProfile.id == bindparam("profile_id"), IS_VIEWABLE_PROFILE
 )
+CAN_VIEW_PHOTO = exists().where(MATRIMONY_ALBUMS.contains_photo, IS_VIEWABLE_PROFILE)
 
 
 def build_match_profile(row: AnyRow, viewer_id: int) -> MatchProfile:
@@ -73,9 +72,3 @@ def fetch_viewable_row(session: Session, viewer_id: int, profile_id: int) -> Any
 
 def get_match_profile(session: Session, viewer_id: int, profile_id: int) -> MatchProfile:
     return build_match_profile(fetch_viewable_row(session, viewer_id, profile_id), viewer_id)
-
-
-def can_view_photo(session: Session, viewer: Viewer, photo_id: str) -> bool:
-    return has_record(
-        session, MATRIMONY_ALBUMS.contains_photo(photo_id), IS_VIEWABLE_PROFILE, viewer_id=viewer.id
-    )

@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from sqlalchemy import (
     JSON,
     Column,
-    ColumnElement,
     ForeignKey,
     Integer,
     String,
@@ -21,14 +20,13 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 from aangan.core.models import Base
 from aangan.core.rows import AnyRow
 from aangan.media.models import Photo, PhotoPurpose
-from aangan.media.service import attach_photo, format_photo_url
+from aangan.media.service import PHOTO_ID, attach_photo, format_photo_url
 
 
 class PhotoAlbums:
     def __init__(
         self, table_name: str, id_column: InstrumentedAttribute[int], purpose: PhotoPurpose
     ) -> None:
-        self._id_column = id_column
         self._purpose = purpose
         self._table = Table(
             table_name,
@@ -46,9 +44,7 @@ class PhotoAlbums:
             .where(columns.record_id == id_column)
             .label("album")
         )
-
-    def contains_photo(self, photo_id: str) -> ColumnElement[bool]:
-        return and_(self._table.c.record_id == self._id_column, self._table.c.photo_id == photo_id)
+        self.contains_photo = and_(columns.record_id == id_column, columns.photo_id == PHOTO_ID)
 
     def replace_photos(
         self, session: Session, record_id: int, photo_urls: Sequence[str], owner_id: int

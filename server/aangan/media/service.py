@@ -4,12 +4,14 @@ from collections.abc import Collection
 from typing import Annotated
 
 from pydantic import Field
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
 from aangan.core.errors import InvalidFieldsError
 from aangan.media.models import Photo, PhotoPurpose
 
 PHOTO_URL_PREFIX = "/media/"
+PHOTO_ID = bindparam("photo_id", type_=Photo.id.type)
 
 PhotoUrl = Annotated[str, Field(pattern=f"^{PHOTO_URL_PREFIX}[0-9a-f]{{32}}$")]
 

@@ -4,23 +4,22 @@ import json
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import and_, bindparam, select, union_all
+from sqlalchemy import Boolean, and_, bindparam, exists, or_, select, union_all
 from sqlalchemy.orm import Session
 
 from aangan.auth.models import Account
 from aangan.core.errors import NotFoundError
 from aangan.core.json_arrays import is_in_json_array
-from aangan.core.records import has_record
 from aangan.core.rows import AnyRow, fetch_row, fetch_rows
 from aangan.gazetteer.service import get_place_fields
 from aangan.gotras.models import Gotra
 from aangan.gotras.service import GOTRA_NAME_COLUMNS, get_gotra_fields
-from aangan.media.service import format_optional_photo_url
-from aangan.members.access import Viewer
+from aangan.media.service import PHOTO_ID, format_optional_photo_url
 from aangan.members.models import Block, Member, MemberStatus
 from aangan.members.schemas import PublicMember
 
 VIEWER_ID = bindparam("viewer_id", type_=Member.id.type)
+VIEWER_IS_ADMINISTRATOR = bindparam("is_administrator", type_=Boolean)
 
 # Members who blocked the viewer or whom the viewer blocked.
 BLOCK_PARTNER_IDS = union_all(
@@ -67,6 +66,11 @@ MEMBER_BATCH_STATEMENT = PUBLIC_MEMBER_STATEMENT.where(
     IS_VISIBLE_MEMBER.is_(True),
 )
 MEMBER_DETAIL_STATEMENT = VISIBLE_MEMBER_STATEMENT.where(Member.id == bindparam("member_id"))
+# Only the admin panel gives an administrator the URL of a hidden or unapproved photo.
+CAN_VIEW_PHOTO = exists().where(
+    Member.photo_id == PHOTO_ID,
+    or_(VIEWER_IS_ADMINISTRATOR, and_(IS_VISIBLE_MEMBER, Member.shows_photo)),
+)
 
 
 def get_public_fields(row: AnyRow) -> dict[str, Any]:
@@ -102,12 +106,6 @@ def get_visible_members(
         session, MEMBER_BATCH_STATEMENT, viewer_id=viewer_id, member_ids=json.dumps(member_ids)
     )
     return {row.id: build_public_member(row) for row in rows}
-
-
-def can_view_photo(session: Session, viewer: Viewer, photo_id: str) -> bool:
-    # Only the admin panel gives an administrator the URL of a hidden or unapproved photo.
-    conditions = () if viewer.is_administrator else (IS_VISIBLE_MEMBER, Member.shows_photo)
-    return has_record(session, Member.photo_id == photo_id, *conditions, viewer_id=viewer.id)
 
 
 def get_approved_member(session: Session, member_id: int) -> Member:

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.orm import Session
 
 from aangan.audit.models import AuditAction
@@ -11,11 +11,10 @@ from aangan.audit.service import record_action
 from aangan.core.dates import get_current_time, get_end_of_day_in_india
 from aangan.core.errors import InvalidFieldsError
 from aangan.core.pagination import KeysetQuery, Page
-from aangan.core.records import get_record, has_record, set_attributes
+from aangan.core.records import get_record, set_attributes
 from aangan.core.rows import AnyRow, fetch_row, fetch_rows
 from aangan.media.models import PhotoPurpose
-from aangan.media.service import attach_photo, format_optional_photo_url
-from aangan.members.access import Viewer
+from aangan.media.service import PHOTO_ID, attach_photo, format_optional_photo_url
 from aangan.members.models import Member
 from aangan.members.visibility import VIEWER_ID
 from aangan.news.models import Post, Rsvp
@@ -56,6 +55,7 @@ DETAIL_STATEMENT = POST_STATEMENT.add_columns(
 UPCOMING_STATEMENT = POST_STATEMENT.where(Post.rsvp_closes_at > bindparam("current_time")).order_by(
     Post.event_start
 )
+CAN_VIEW_PHOTO = exists().where(Post.photo_id == PHOTO_ID)
 
 
 def get_post_fields(row: AnyRow) -> dict[str, Any]:
@@ -138,7 +138,3 @@ def delete_post(session: Session, editor_id: int, post_id: int) -> None:
     session.delete(get_record(session, Post, post_id))
     delete_notifications(session, NotificationKind.POST_PUBLISHED, post_id)
     record_action(session, AuditAction.POST_DELETED, editor_id, record_id=post_id)
-
-
-def can_view_photo(session: Session, _viewer: Viewer, photo_id: str) -> bool:
-    return has_record(session, Post.photo_id == photo_id)
