@@ -4,16 +4,20 @@ import { browserFiles } from './browserFiles';
 import { SchematicMap } from './SchematicMap';
 import { TextDateTimePicker } from './TextDateTimePicker';
 
+// Set this key in localStorage to see the app with calendar, camera and push denied.
+const isPermitted = () => !localStorage.getItem('denyPermissions');
+const getPushPermission = async () => (isPermitted() ? 'granted' : 'denied');
+
 export const browserAdapters = {
   MapView: SchematicMap,
   DateTimePicker: TextDateTimePicker,
   calendar: {
-    requestPermission: async () => true,
+    requestPermission: async () => isPermitted(),
     openEventEditor: async (event) => console.info('Calendar event:', event),
   },
   push: {
-    getPermission: async () => 'granted',
-    requestPermission: async () => 'granted',
+    getPermission: getPushPermission,
+    requestPermission: getPushPermission,
     getToken: async () => ({ platform: 'android', token: 'browser-preview' }),
     subscribe: () => () => {},
     dismissAll: async () => {},
@@ -33,5 +37,5 @@ export const browserAdapters = {
   },
   // These Expo modules have browser implementations.
   location: deviceLocation,
-  photos: devicePhotos,
+  photos: { ...devicePhotos, requestPermission: async () => isPermitted() },
 };

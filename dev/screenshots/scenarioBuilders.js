@@ -42,9 +42,17 @@ function createListStates(apiPath) {
   };
 }
 
+function createDeniedState(...labels) {
+  return {
+    prepare: ({ page }) => page.addInitScript(() => localStorage.setItem('denyPermissions', '1')),
+    interact: pressInOrder(...labels),
+  };
+}
+
 const scrollToEnd = (driver) => driver.scrollToEnd();
 
 module.exports = {
+  createDeniedState,
   createDetailStates,
   createListStates,
   createScenarios,

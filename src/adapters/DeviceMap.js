@@ -40,6 +40,7 @@ export function DeviceMap({ region, markers, isInteractive = true, onRegionChang
       {markers.map((marker) => (
         <Marker
           key={marker.key}
+          zIndex={marker.onPress ? 1 : 0}
           coordinate={{ latitude: marker.lat, longitude: marker.lng }}
           anchor={CENTER_ANCHOR}
           accessibilityLabel={marker.label}

@@ -21,6 +21,7 @@ module.exports = [
       minimal: { path: '/facilities/6' },
       post: pressInOrder('Health check-up camp'),
       'post-edit': { path: '/facilities/1/posts/1' },
+      'post-new': { path: '/facilities/1/posts/new' },
     },
   ),
   ...createScenarios(
@@ -31,6 +32,4 @@ module.exports = [
       new: { path: '/facilities/new' },
     },
   ),
-  { name: 'admin-roles', login: 'administrator', path: '/admin/roles' },
-  { name: 'admin-roles-member', login: 'administrator', path: '/admin/roles/3' },
 ];

@@ -1,4 +1,5 @@
 const {
+  createDeniedState,
   createDetailStates,
   createListStates,
   createScenarios,
@@ -34,6 +35,9 @@ module.exports = [
       end: scrollToEnd,
       language: pressInOrder('account.language'),
       'sign-out': pressInOrder('auth.signOut'),
+      'delete-account': pressInOrder('account.delete'),
+      'notifications-denied': createDeniedState('notifications.title'),
+      'long-names': createDetailStates('/me')['long-names'],
     },
   ),
   ...createScenarios(

@@ -1,27 +1,48 @@
-const { createListStates, createScenarios, pressInOrder } = require('../scenarioBuilders');
+const {
+  createDetailStates,
+  createListStates,
+  createScenarios,
+  pressInOrder,
+  scrollToEnd,
+} = require('../scenarioBuilders');
 
-const login = 'administrator';
+function createAdminScenarios(name, path, states) {
+  return createScenarios({ name, login: 'administrator', path }, states);
+}
 
 module.exports = [
-  { name: 'admin', login, path: '/admin' },
-  ...createScenarios(
-    { name: 'admin-reports', login, path: '/admin/reports' },
-    createListStates('/admin/reports'),
+  ...createAdminScenarios('admin', '/admin', {
+    ...createDetailStates('/admin/summary'),
+    forbidden: { login: 'member' },
+  }),
+  ...createAdminScenarios('admin-reports', '/admin/reports', createListStates('/admin/reports')),
+  ...createAdminScenarios('admin-members', '/admin/members', createListStates('/admin/members')),
+  ...createAdminScenarios('admin-member', '/admin/members/3', {
+    ...createDetailStates('/admin/members/3'),
+    end: scrollToEnd,
+    edit: { path: '/admin/members/3/edit' },
+  }),
+  ...createAdminScenarios('admin-roles', '/admin/roles', {
+    ...createListStates('/admin/members'),
+    member: { path: '/admin/roles/3' },
+    new: { path: '/admin/roles/new' },
+  }),
+  ...createAdminScenarios(
+    'admin-activity',
+    '/admin/activity',
+    createListStates('/admin/audit-entries'),
   ),
-  { name: 'admin-members', login, path: '/admin/members' },
-  { name: 'admin-member', login, path: '/admin/members/3' },
-  { name: 'admin-member-edit', login, path: '/admin/members/3/edit' },
-  { name: 'admin-activity', login, path: '/admin/activity' },
-  ...createScenarios(
-    { name: 'admin-gotras', login, path: '/admin/gotras' },
-    { spellings: ({ page }) => page.getByText('Goel').click() },
-  ),
-  ...createScenarios(
-    { name: 'admin-applicants', login, path: '/admin/applicants' },
+  ...createAdminScenarios('admin-gotras', '/admin/gotras', {
+    ...createListStates('/admin/gotras'),
+    spellings: ({ page }) => page.getByText('Goel').click(),
+  }),
+  ...createAdminScenarios(
+    'admin-applicants',
+    '/admin/applicants',
     createListStates('/admin/applicants'),
   ),
-  ...createScenarios(
-    { name: 'admin-applicant', login, path: '/admin/applicants/4' },
-    { reject: pressInOrder('admin.reject') },
-  ),
+  ...createAdminScenarios('admin-applicant', '/admin/applicants/4', {
+    ...createDetailStates('/admin/members/4'),
+    reject: pressInOrder('admin.reject'),
+  }),
 ];

@@ -1,4 +1,5 @@
 const {
+  createDeniedState,
   createDetailStates,
   createListStates,
   createScenarios,
@@ -11,7 +12,7 @@ const login = 'administrator';
 module.exports = [
   ...createScenarios(
     { name: 'news', login, path: '/news' },
-    { ...createListStates('/posts'), end: scrollToEnd },
+    { ...createListStates('/posts(/upcoming)?'), end: scrollToEnd },
   ),
   ...createScenarios(
     { name: 'post', login, path: '/posts/7' },
@@ -23,8 +24,12 @@ module.exports = [
       answered: { path: '/posts/3', interact: pressInOrder('news.answers.attending') },
       edit: { path: '/posts/7/edit' },
       new: { path: '/posts/new' },
-      attendees: { path: '/posts/7/attendees' },
+      'calendar-denied': createDeniedState('news.addToCalendar'),
     },
+  ),
+  ...createScenarios(
+    { name: 'attendees', login, path: '/posts/7/attendees' },
+    createListStates('/posts/7/rsvps'),
   ),
   ...createScenarios(
     { name: 'notifications', login: 'member', path: '/notifications' },

@@ -1,4 +1,4 @@
-const { createScenarios, pressInOrder } = require('../scenarioBuilders');
+const { createDeniedState, createScenarios, pressInOrder } = require('../scenarioBuilders');
 
 async function fillIdentity(driver) {
   await driver.fillField('profile.name', 'सुनीता अग्रवाल');
@@ -44,6 +44,7 @@ module.exports = [
       filled: fillIdentity,
       invalid: pressInOrder('common.continue'),
       'photo-source': pressInOrder('photos.add'),
+      'camera-denied': createDeniedState('photos.add', 'photos.camera'),
       async city(driver) {
         await driver.pressControl('places.cityAndState');
         await driver.fillField('places.searchPlaceholder', 'Aurang');

@@ -28,6 +28,12 @@ export function IconMarker({ icon }) {
   );
 }
 
+/** The halo is wider than a `CountMarker`, so it stays visible under one. */
 export function OwnPositionMarker() {
-  return <View className="h-5 w-5 rounded-full border-[3px] border-surface bg-ownPosition" />;
+  return (
+    <View className="h-20 w-20 items-center justify-center">
+      <View className="absolute inset-0 rounded-full bg-ownPosition opacity-30" />
+      <View className="h-5 w-5 rounded-full border-[3px] border-surface bg-ownPosition" />
+    </View>
+  );
 }

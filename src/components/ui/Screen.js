@@ -73,7 +73,7 @@ export function StickyFooter({ children }) {
 }
 
 /** Scrolling content, with an optional `footer` that stays above the keyboard. */
-export function ScrollContent({ footer, refreshControl, children }) {
+export function ScrollContent({ footer, refreshControl, onScroll, children }) {
   const bottomPadding = useBottomPadding();
   const { pageMargin, gap } = tokens.size;
   return (
@@ -82,6 +82,7 @@ export function ScrollContent({ footer, refreshControl, children }) {
         bottomOffset={(footer ? FOOTER_HEIGHT : 0) + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={onScroll}
         style={{ flex: 1 }}
         contentContainerStyle={{
           flexGrow: 1,

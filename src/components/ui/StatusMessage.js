@@ -11,7 +11,7 @@ import { IconCircle } from './Icon';
 export function StatusMessage({ icon, tone = 'accentMuted', title, message, action, isCompact }) {
   return (
     <View className={mergeClassNames('items-center gap-2 px-5', isCompact ? 'py-3' : 'py-14')}>
-      <IconCircle icon={icon} tone={tone} size={84} />
+      <IconCircle icon={icon} tone={tone} size={isCompact ? 64 : 84} />
       <AppText role="heading" variant="heading" className="mt-2 text-center">
         {title}
       </AppText>

@@ -3,10 +3,11 @@ import PencilIcon from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../../src/components/ui/Button';
+import { CoverScreen } from '../../../../src/components/ui/CoverScreen';
 import { LinkedText } from '../../../../src/components/ui/LinkedText';
 import { Hint } from '../../../../src/components/ui/Notice';
-import { hasUsableData, QueryBoundary } from '../../../../src/components/ui/QueryBoundary';
-import { Screen, ScrollContent } from '../../../../src/components/ui/Screen';
+import { hasUsableData, QueryFallback } from '../../../../src/components/ui/QueryBoundary';
+import { ScrollScreen } from '../../../../src/components/ui/Screen';
 import { ContentTitle, ScreenHeader } from '../../../../src/components/ui/ScreenHeader';
 import { DetailSkeleton } from '../../../../src/components/ui/Skeleton';
 import {
@@ -26,14 +27,11 @@ import { PhotoGallery } from '../../../../src/features/photos/components/PhotoGa
 import { formatElapsedTime } from '../../../../src/lib/dates';
 import { joinDetails } from '../../../../src/lib/text';
 
-export default function FacilityDetailScreen() {
+function FacilityDetails({ facility, postQuery }) {
   const { t } = useTranslation();
-  const { facilityId } = useLocalSearchParams();
-  const facilityQuery = useFacility(facilityId);
-  const postQuery = useFacilityPosts(facilityId);
-  const canEdit = useCanEditFacility(facilityId) && hasUsableData(facilityQuery);
+  const canEdit = useCanEditFacility(facility.id);
   return (
-    <Screen
+    <CoverScreen
       header={
         <ScreenHeader>
           {canEdit && (
@@ -41,42 +39,52 @@ export default function FacilityDetailScreen() {
               requiresNetwork
               label={t('facilities.edit')}
               icon={PencilIcon}
-              onPress={() => router.push(`/facilities/${facilityId}/edit`)}
+              onPress={() => router.push(`/facilities/${facility.id}/edit`)}
             />
           )}
         </ScreenHeader>
       }
+      cover={
+        facility.photoUrls.length > 0 ? (
+          <PhotoGallery isFullWidth photoUrls={facility.photoUrls} />
+        ) : (
+          <FacilityCover facility={facility} />
+        )
+      }
     >
-      <QueryBoundary query={facilityQuery} skeleton={<DetailSkeleton hasCover />}>
-        {(facility) => (
-          <ScrollContent>
-            {facility.photoUrls.length > 0 ? (
-              <PhotoGallery photoUrls={facility.photoUrls} />
-            ) : (
-              <FacilityCover facility={facility} className="rounded-card" />
-            )}
-            <ContentTitle
-              overline={joinDetails(t(`facilities.types.${facility.type}`), formatCity(facility))}
-              title={facility.name}
-            />
-            {Boolean(facility.description) && <LinkedText>{facility.description}</LinkedText>}
-            <AmenityList amenities={facility.amenities} />
-            <FacilityLocation facility={facility} />
-            <CommitteeSection committee={facility.committee} />
-            <FacilityPostSection facilityId={facilityId} query={postQuery} canEdit={canEdit} />
-            {facility.updatedAt && (
-              <Hint>
-                {joinDetails(
-                  t('facilities.updatedBy', {
-                    name: facility.updatedByName ?? t('common.formerMember'),
-                  }),
-                  formatElapsedTime(facility.updatedAt),
-                )}
-              </Hint>
-            )}
-          </ScrollContent>
-        )}
-      </QueryBoundary>
-    </Screen>
+      <ContentTitle
+        overline={joinDetails(t(`facilities.types.${facility.type}`), formatCity(facility))}
+        title={facility.name}
+      />
+      {Boolean(facility.description) && <LinkedText>{facility.description}</LinkedText>}
+      <AmenityList amenities={facility.amenities} />
+      <FacilityLocation facility={facility} />
+      <CommitteeSection committee={facility.committee} />
+      <FacilityPostSection facilityId={facility.id} query={postQuery} canEdit={canEdit} />
+      {facility.updatedAt && (
+        <Hint>
+          {joinDetails(
+            t('facilities.updatedBy', {
+              name: facility.updatedByName ?? t('common.formerMember'),
+            }),
+            formatElapsedTime(facility.updatedAt),
+          )}
+        </Hint>
+      )}
+    </CoverScreen>
+  );
+}
+
+export default function FacilityDetailScreen() {
+  const { facilityId } = useLocalSearchParams();
+  const facilityQuery = useFacility(facilityId);
+  const postQuery = useFacilityPosts(facilityId);
+  if (hasUsableData(facilityQuery)) {
+    return <FacilityDetails facility={facilityQuery.data} postQuery={postQuery} />;
+  }
+  return (
+    <ScrollScreen header={<ScreenHeader />}>
+      <QueryFallback query={facilityQuery} skeleton={<DetailSkeleton hasCover />} />
+    </ScrollScreen>
   );
 }

@@ -11,7 +11,6 @@ import { IconLine } from '../../../components/ui/Notice';
 import { Photo } from '../../../components/ui/Photo';
 import { SkeletonBlock, SkeletonContainer } from '../../../components/ui/Skeleton';
 import { Tag } from '../../../components/ui/Tag';
-import { mergeClassNames } from '../../../lib/classNames';
 import { formatCity } from '../../gazetteer/places';
 import { FACILITY_ICONS } from '../labels';
 
@@ -19,9 +18,9 @@ export function openFacility(facilityId) {
   router.push(`/facilities/${facilityId}`);
 }
 
-export function FacilityCover({ facility, className }) {
+export function FacilityCover({ facility }) {
   return (
-    <View className={mergeClassNames('h-40 items-center justify-center bg-accentMuted', className)}>
+    <View className="h-40 items-center justify-center bg-accentMuted">
       <Icon icon={FACILITY_ICONS[facility.type]} color="accentText" size={48} />
       {facility.photoUrls.length > 0 && <Photo url={facility.photoUrls[0]} size="preview" />}
     </View>

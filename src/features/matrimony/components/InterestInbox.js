@@ -9,7 +9,7 @@ import { Section } from '../../../components/ui/Card';
 import { ChipGroup } from '../../../components/ui/Chip';
 import { ListRow, RowGroup } from '../../../components/ui/ListRow';
 import { NextPageButton } from '../../../components/ui/NextPageButton';
-import { QueryBoundary } from '../../../components/ui/QueryBoundary';
+import { hasUsableData, QueryBoundary, QueryFallback } from '../../../components/ui/QueryBoundary';
 import { ScrollContent } from '../../../components/ui/Screen';
 import { ListSkeleton } from '../../../components/ui/Skeleton';
 import { Tag } from '../../../components/ui/Tag';
@@ -48,9 +48,8 @@ function InterestCard({ interest }) {
   );
 }
 
-function InterestSection({ direction }) {
+function InterestSection({ direction, query }) {
   const { t } = useTranslation();
-  const query = useInterests({ direction });
   return (
     <Section title={t(`matrimony.directions.${direction}`)}>
       <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={2} />} className="">
@@ -78,10 +77,23 @@ export function InterestInbox() {
   const refreshControl = useRefreshControl((options) =>
     invalidatePaths(queryClient, ['/matrimony'], options),
   );
+  const receivedQuery = useInterests({ direction: 'received' });
+  const sentQuery = useInterests({ direction: 'sent' });
+  // While neither list has loaded, one state stands for both, and its retry reloads both.
+  const combinedQuery = {
+    ...receivedQuery,
+    refetch: () => Promise.all([receivedQuery.refetch(), sentQuery.refetch()]),
+  };
   return (
     <ScrollContent refreshControl={refreshControl}>
-      <InterestSection direction="received" />
-      <InterestSection direction="sent" />
+      {hasUsableData(receivedQuery) || hasUsableData(sentQuery) ? (
+        <>
+          <InterestSection direction="received" query={receivedQuery} />
+          <InterestSection direction="sent" query={sentQuery} />
+        </>
+      ) : (
+        <QueryFallback query={combinedQuery} skeleton={<ListSkeleton />} />
+      )}
     </ScrollContent>
   );
 }

@@ -7,6 +7,7 @@ import { Carousel } from 'react-native-reanimated-carousel';
 import { Photo } from '../../../components/ui/Photo';
 import { Tag } from '../../../components/ui/Tag';
 import { Touchable } from '../../../components/ui/Touchable';
+import { mergeClassNames } from '../../../lib/classNames';
 import tokens from '../../../theme/tokens.json';
 
 export function openPhotoViewer(photoUrls, index = 0) {
@@ -40,11 +41,11 @@ export function PhotoPager({ photoUrls, width, initialIndex = 0, renderPhoto }) 
   );
 }
 
-export function PhotoGallery({ photoUrls, aspectRatio = 16 / 9 }) {
-  const width = useWindowDimensions().width - 2 * tokens.size.pageMargin;
+export function PhotoGallery({ photoUrls, aspectRatio = 16 / 9, isFullWidth = false }) {
+  const width = useWindowDimensions().width - (isFullWidth ? 0 : 2 * tokens.size.pageMargin);
   return (
     <View
-      className="overflow-hidden rounded-card bg-surfaceMuted"
+      className={mergeClassNames('overflow-hidden bg-surfaceMuted', !isFullWidth && 'rounded-card')}
       style={{ height: width / aspectRatio }}
     >
       <PhotoPager
