@@ -26,7 +26,9 @@ function FamilyForm({ family }) {
     onSubmit: useSaveFamily().mutateAsync,
   });
   return (
-    <ScrollContent footer={<SubmitButton form={form} />}>
+    <ScrollContent
+      footer={<SubmitButton form={form} label={family ? undefined : t('families.create')} />}
+    >
       <NameField control={form.control} name="name" label={t('families.name')} />
       <NameField control={form.control} name="nativePlace" label={t('families.nativePlace')} />
     </ScrollContent>

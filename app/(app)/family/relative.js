@@ -30,7 +30,7 @@ export default function AddRelativeScreen() {
   return (
     <ScrollScreen
       header={<ScreenHeader overline={t('families.own')} title={t('families.addRelative')} />}
-      footer={<SubmitButton form={form} />}
+      footer={<SubmitButton form={form} label={t('families.addRelative')} />}
     >
       <NameField control={form.control} name="name" label={t('common.name')} />
       <ChoiceField

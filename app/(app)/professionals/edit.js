@@ -40,7 +40,9 @@ function ProfessionalForm({ professional }) {
   });
   const { control } = form;
   return (
-    <ScrollContent footer={<SubmitButton form={form} />}>
+    <ScrollContent
+      footer={<SubmitButton form={form} label={professional ? undefined : t('forms.publish')} />}
+    >
       <ChoiceField
         control={control}
         name="category"

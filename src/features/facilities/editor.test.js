@@ -18,8 +18,8 @@ async function openEditor(fields, configureAdapters) {
   return path;
 }
 
-async function saveAndRead(path) {
-  await pressControl('Save changes');
+async function saveAndRead(path, submitLabel = 'Save changes') {
+  await pressControl(submitLabel);
   await screen.findByText('Saved');
   return server.administrator.sendRequest('GET', path);
 }
@@ -37,7 +37,7 @@ test('a new facility is located by searching a town and dropping a pin', async (
   await pressControl(/302001/);
   fireEvent.press(await screen.findByLabelText('Map surface'));
   await pressControl('Done');
-  expect((await saveAndRead('/facilities?q=chhatravas')).items).toMatchObject([
+  expect((await saveAndRead('/facilities?q=chhatravas', 'Add facility')).items).toMatchObject([
     { lat: expect.closeTo(26.9, 0) },
   ]);
 });

@@ -52,7 +52,7 @@ test('a person from a 4,000-row workbook signs up prefilled, is approved in bulk
   await launchApp(server, { caller, path: '/family' });
   await pressControl('Create my family');
   await fillField('Family name', 'Mittal family');
-  await pressControl('Save changes');
+  await pressControl('Create my family');
   await pressControl('Invite a member');
   await pressControl('Yamini Oberoi');
   await pressControl('Sister', 'radio');

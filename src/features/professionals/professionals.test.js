@@ -19,7 +19,7 @@ test('an entry created from the invitation appears on Member Detail', async () =
   await fillField('Description', 'Homes and schools.');
   await pressControl('City and state');
   await pressControl('Jaipur');
-  await pressControl('Save changes');
+  await pressControl('Publish');
   await pressControl('Architect');
   await expectText('Homes and schools.');
 });

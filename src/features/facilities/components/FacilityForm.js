@@ -102,7 +102,7 @@ export function FacilityForm({ facility, children }) {
         hasConflict ? (
           <ConflictResolution form={form} facility={facility} />
         ) : (
-          <SubmitButton form={form} />
+          <SubmitButton form={form} label={facility ? undefined : t('facilities.add')} />
         )
       }
     >

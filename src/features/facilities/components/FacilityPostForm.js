@@ -33,7 +33,7 @@ export function FacilityPostForm({ facilityId, post }) {
   const kind = useWatch({ control, name: 'kind' });
   return (
     <ScrollContent
-      footer={<SubmitButton form={form} label={post ? undefined : t('news.publish')} />}
+      footer={<SubmitButton form={form} label={post ? undefined : t('forms.publish')} />}
     >
       <ChoiceField
         control={control}

@@ -14,7 +14,7 @@ import { formatCity, formatPlace } from '../places';
 import { StateList } from './StateSheet';
 
 /** Chooses a listed city, or takes a typed village and then its state. */
-export function CitySheet({ requiresState = true, onChange, onClose }) {
+function CitySheet({ requiresState = true, onChange, onClose }) {
   const { t } = useTranslation();
   const search = useSearchText();
   const suggestions = useCitySuggestions(search.query);

@@ -36,7 +36,7 @@ export function StateList({ onSelect }) {
   );
 }
 
-export function StateSheet({ onChange, onClose }) {
+function StateSheet({ onChange, onClose }) {
   const { t } = useTranslation();
   function handleSelect(state) {
     onChange(state);

@@ -50,7 +50,7 @@ export function PostForm({ post }) {
   const eventStart = useWatch({ control, name: 'eventStart' });
   return (
     <ScrollContent
-      footer={<SubmitButton form={form} label={post ? undefined : t('news.publish')} />}
+      footer={<SubmitButton form={form} label={post ? undefined : t('forms.publish')} />}
     >
       <PostTextFields control={control} />
       <ChoiceField

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
+import { Icon } from '../../../components/ui/Icon';
 import { Photo } from '../../../components/ui/Photo';
 import { Tag } from '../../../components/ui/Tag';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -54,9 +56,10 @@ export function PhotoGallery({ photoUrls, aspectRatio = 16 / 9, isFullWidth = fa
         renderPhoto={({ url, index, label }) => (
           <Touchable
             aria-label={label}
-            className="flex-1"
+            className="flex-1 items-center justify-center"
             onPress={() => openPhotoViewer(photoUrls, index)}
           >
+            <Icon icon={ImageIcon} color="textSecondary" size={40} />
             <Photo url={url} />
           </Touchable>
         )}
