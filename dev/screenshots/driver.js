@@ -97,7 +97,7 @@ function createDriver(page, preview, language) {
       page.route(matchApiPath('(?!/media).*'), async (route) => {
         const response = await route.fetch();
         const body = (await response.text()).replace(
-          /"(name|\w+Name|title|body|venue)":"/g,
+          /"(name|\w+Name|title|body|text|venue)":"/g,
           `$&${LONG_NAME} `,
         );
         await route.fulfill({ response, body });

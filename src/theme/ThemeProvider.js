@@ -28,7 +28,6 @@ function createThemes(colors, paperTheme, navigationTheme) {
         elevation: {
           ...paperTheme.colors.elevation,
           level2: colors.surface,
-          level3: colors.surface,
         },
       },
     },

@@ -23,7 +23,7 @@ module.exports = [
     edit: { path: '/admin/members/3/edit' },
   }),
   ...createAdminScenarios('admin-roles', '/admin/roles', {
-    ...createListStates('/admin/members'),
+    ...createDetailStates('/admin/members'),
     member: { path: '/admin/roles/3' },
     new: { path: '/admin/roles/new' },
   }),

@@ -1,12 +1,14 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 
+import tokens from '../../theme/tokens.json';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
 const ConfirmationContext = createContext(null);
+const DIALOG_STYLE = { margin: 24, maxHeight: '90%', borderRadius: tokens.radius.card };
 
 export function ConfirmationProvider({ children }) {
   const { t } = useTranslation();
@@ -26,8 +28,14 @@ export function ConfirmationProvider({ children }) {
       {children}
       {request && (
         <Portal>
-          <Dialog visible onDismiss={() => resolveRequest(false)} style={{ maxHeight: '90%' }}>
-            <ScrollView contentContainerClassName="gap-2 px-6 pb-6">
+          {/* Paper's Dialog wraps this component, but its backdrop label cannot be translated. */}
+          <Modal
+            visible
+            overlayAccessibilityLabel={t('common.close')}
+            contentContainerStyle={DIALOG_STYLE}
+            onDismiss={() => resolveRequest(false)}
+          >
+            <ScrollView className="rounded-card bg-surface" contentContainerClassName="gap-2 p-6">
               <AppText role="heading" variant="heading">
                 {request.title}
               </AppText>
@@ -45,7 +53,7 @@ export function ConfirmationProvider({ children }) {
                 onPress={() => resolveRequest(false)}
               />
             </ScrollView>
-          </Dialog>
+          </Modal>
         </Portal>
       )}
     </ConfirmationContext>

@@ -90,7 +90,7 @@ export function NearbyResults({ position }) {
           />
         </ChipGroup>
       ) : (
-        <SharingInvitation position={position} />
+        members.data?.length > 0 && <SharingInvitation position={position} />
       )}
     </>
   );
@@ -121,18 +121,21 @@ export function NearbyResults({ position }) {
         header={header}
         renderItem={renderNearbyRow}
         emptyState={
-          <StatusMessage
-            isCompact
-            icon={MapPinOffIcon}
-            title={t('nearby.emptyTitle', { distance: radius })}
-            message={t('nearby.emptyMessage')}
-            action={
-              widerRadius && {
-                label: t('nearby.widen', { distance: widerRadius }),
-                onPress: () => selectRadius(widerRadius),
+          <>
+            <StatusMessage
+              isCompact
+              icon={MapPinOffIcon}
+              title={t('nearby.emptyTitle', { distance: radius })}
+              message={t('nearby.emptyMessage')}
+              action={
+                widerRadius && {
+                  label: t('nearby.widen', { distance: widerRadius }),
+                  onPress: () => selectRadius(widerRadius),
+                }
               }
-            }
-          />
+            />
+            <SharingInvitation position={position} />
+          </>
         }
       />
     </Screen>
