@@ -51,8 +51,7 @@ export default function ProfileSetupScreen() {
   const submitFirstStep = form.handleSubmit(
     () => setStepNumber(2),
     (errors) => {
-      if (PROFILE_FIELD_NAMES.some((name) => errors[name])) form.reportInvalidFields();
-      else setStepNumber(2);
+      if (!PROFILE_FIELD_NAMES.some((name) => errors[name])) setStepNumber(2);
     },
   );
 

@@ -12,6 +12,7 @@ import { QueryScreen } from '../../../src/components/ui/QueryScreen';
 import { ScrollContent } from '../../../src/components/ui/Screen';
 import { useConfirmedMutation } from '../../../src/components/ui/useConfirmedMutation';
 import { PlaceField } from '../../../src/features/gazetteer/components/CitySheet';
+import { useOwnProfile } from '../../../src/features/members/api';
 import {
   useDeleteProfessionalProfile,
   useProfessional,
@@ -35,7 +36,7 @@ function ProfessionalForm({ professional }) {
     draftName: 'professional',
     record: professional,
     schema: professionalSchema,
-    defaultValues: createProfessionalValues(professional),
+    defaultValues: createProfessionalValues(professional, useOwnProfile().data),
     onSubmit: useSaveProfessionalProfile().mutateAsync,
   });
   const { control } = form;

@@ -10,11 +10,11 @@ import { FieldContainer } from './FieldContainer';
 
 export function CheckboxField({ control, name, label }) {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
   return (
-    <FieldContainer error={error}>
+    <FieldContainer ref={ref} error={error}>
       <Card
         role="checkbox"
         aria-checked={value}

@@ -5,11 +5,14 @@ import { Chip, ChipGroup, ChoiceChips } from '../ui/Chip';
 import { FieldContainer } from './FieldContainer';
 
 export function ChoiceField({ control, name, label, options }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
   return (
-    <FieldContainer label={label} error={fieldState.error}>
+    <FieldContainer ref={ref} label={label} error={error}>
       <ChipGroup>
-        <ChoiceChips options={options} value={field.value} onChange={field.onChange} />
+        <ChoiceChips options={options} value={value} onChange={onChange} />
       </ChipGroup>
     </FieldContainer>
   );

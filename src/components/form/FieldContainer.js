@@ -1,10 +1,12 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
 import { translateFieldError } from '../../api/errors';
 import { mergeClassNames } from '../../lib/classNames';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { useScrollToView } from '../ui/Screen';
 
 export function FieldError({ message }) {
   if (!message) return null;
@@ -18,10 +20,16 @@ export function FieldError({ message }) {
   );
 }
 
-/** `error` is a react-hook-form field error whose message is a field error code. */
-export function FieldContainer({ label, hint, error, children }) {
+/**
+ * `error` is a react-hook-form field error whose message is a field error code. A field without a
+ * text input passes its controller's `ref`, so that the form scrolls to it when it is invalid.
+ */
+export function FieldContainer({ ref, label, hint, error, children }) {
+  const viewRef = useRef(null);
+  const scrollToView = useScrollToView();
+  useImperativeHandle(ref, () => ({ focus: () => scrollToView(viewRef.current) }));
   return (
-    <View className="gap-1.5">
+    <View ref={viewRef} className="gap-1.5">
       {Boolean(label) && <AppText variant="label">{label}</AppText>}
       {children}
       <FieldError message={error && translateFieldError(error.message)} />

@@ -22,13 +22,13 @@ export function PickerField({
 }) {
   const { t } = useTranslation();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
   const picker = useDisclosure();
   const text = value ? formatValue(value) : (placeholder ?? t('forms.choose'));
   return (
-    <FieldContainer label={label} hint={hint} error={error}>
+    <FieldContainer ref={ref} label={label} hint={hint} error={error}>
       <Touchable
         aria-label={label}
         aria-valuetext={text}

@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ApiError, translateError } from '../../api/errors';
-import { showErrorToast } from '../../lib/toasts';
+import { ApiError } from '../../api/errors';
 
 // Request fields that a form holds under another name.
 const FORM_FIELD_NAMES = { photoUrl: 'photo', city: 'place', state: 'place' };
@@ -28,22 +27,15 @@ export function useValidatedForm({ schema, defaultValues, onSubmit }) {
     }
   }
 
-  function reportInvalidFields() {
-    // In a longer form, the invalid field can be off screen.
-    if (Object.keys(defaultValues).length > 3) {
-      showErrorToast(translateError({ code: 'validation_failed' }));
-    }
-  }
-
   async function submitForm() {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     try {
-      await form.handleSubmit(submitValues, reportInvalidFields)();
+      await form.handleSubmit(submitValues)();
     } finally {
       isSubmittingRef.current = false;
     }
   }
 
-  return { ...form, submitForm, reportInvalidFields };
+  return { ...form, submitForm };
 }

@@ -1,5 +1,5 @@
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -13,6 +13,8 @@ import { Icon } from './Icon';
 /** Height of whatever floats over the bottom of a screen, such as the tab bar. */
 export const BottomOverlayContext = createContext(0);
 
+const ScrollViewContext = createContext(null);
+
 const FOOTER_HEIGHT = tokens.size.control + 2 * tokens.size.gap;
 // Keeps a field's error message visible below the focused input.
 const FOCUSED_INPUT_MARGIN = 48;
@@ -20,6 +22,16 @@ const FOCUSED_INPUT_MARGIN = 48;
 /** Padding that keeps the end of scrolling content clear of the home indicator and tab bar. */
 export function useBottomPadding() {
   return useSafeAreaInsets().bottom + useContext(BottomOverlayContext) + tokens.size.pageMargin;
+}
+
+/** Returns a function that scrolls the enclosing `ScrollContent`, if there is one, to a view. */
+export function useScrollToView() {
+  const scrollViewRef = useContext(ScrollViewContext);
+  return function scrollToView(view) {
+    const scrollView = scrollViewRef?.current;
+    if (!scrollView) return;
+    view?.measureLayout(scrollView.getInnerViewRef(), (_x, y) => scrollView.scrollTo({ y }));
+  };
 }
 
 function OfflineBanner({ message }) {
@@ -75,10 +87,12 @@ export function StickyFooter({ children }) {
 /** Scrolling content, with an optional `footer` that stays above the keyboard. */
 export function ScrollContent({ footer, refreshControl, onScroll, children }) {
   const bottomPadding = useBottomPadding();
+  const scrollViewRef = useRef(null);
   const { pageMargin, gap } = tokens.size;
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={(footer ? FOOTER_HEIGHT : 0) + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
@@ -91,7 +105,7 @@ export function ScrollContent({ footer, refreshControl, onScroll, children }) {
           paddingBottom: footer ? gap : bottomPadding,
         }}
       >
-        {children}
+        <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>
       </KeyboardAwareScrollView>
       {footer && <StickyFooter>{footer}</StickyFooter>}
     </>

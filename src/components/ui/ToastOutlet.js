@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+// Leaves the back button and the title uncovered.
+const HEADER_CLEARANCE = 88;
+
 function ToastCard({ icon, tone, message, isVisible }) {
   const { backgroundColor, foreground } = useTone(tone);
   if (!isVisible) return null;
@@ -37,5 +40,5 @@ const TOAST_RENDERERS = {
 };
 
 export function ToastOutlet() {
-  return <Toast config={TOAST_RENDERERS} topOffset={useSafeAreaInsets().top + 8} />;
+  return <Toast config={TOAST_RENDERERS} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
 }

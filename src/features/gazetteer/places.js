@@ -16,6 +16,11 @@ export function extractPlace({ city, cityNames, state, stateNames }) {
   return city ? { city, cityNames, state, stateNames } : null;
 }
 
+/** A hidden city is not offered as a default, since the form would publish it. */
+export function extractVisiblePlace(ownProfile) {
+  return ownProfile?.privacy.city === 'everyone' ? extractPlace(ownProfile) : null;
+}
+
 /** Replaces a form's `place` value with the request fields `city` and `state`. */
 export function flattenPlace({ place, ...values }) {
   return { ...values, city: place.city, state: place.state };

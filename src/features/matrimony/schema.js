@@ -12,7 +12,7 @@ import {
   createTextSchema,
   selectionSchema,
 } from '../../lib/fieldSchemas';
-import { extractPlace, flattenPlace } from '../gazetteer/places';
+import { extractPlace, extractVisiblePlace, flattenPlace } from '../gazetteer/places';
 
 export const MATRIMONY_LIMITS = constraints.fields.MatrimonyProfileCreate;
 export const MAX_PROFILE_COUNT = 5;
@@ -39,7 +39,7 @@ export const matrimonySchema = z
   })
   .transform(flattenPlace);
 
-export function createMatrimonyValues(profile, ownGotra) {
+export function createMatrimonyValues(profile, member) {
   return {
     clientId: randomUUID(),
     createdFor: null,
@@ -49,13 +49,13 @@ export function createMatrimonyValues(profile, ownGotra) {
     maritalStatus: 'never',
     education: '',
     profession: '',
-    gotra: ownGotra,
+    gotra: member?.gotra,
     familyDetails: '',
     preferences: '',
     visible: true,
     ...profile,
     dob: profile ? formatTypedDate(profile.dob) : '',
-    place: profile ? extractPlace(profile) : null,
+    place: profile ? extractPlace(profile) : extractVisiblePlace(member),
     photoUrls: profile?.photoUrls.map(createPhotoValue) ?? [],
     hasConsent: Boolean(profile),
   };

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 
 import {
   expectNoText,
@@ -17,8 +18,6 @@ test('an entry created from the invitation appears on Member Detail', async () =
   await pressControl('Profession', 'radio');
   await fillField('What you do', 'Architect');
   await fillField('Description', 'Homes and schools.');
-  await pressControl('City and state');
-  await pressControl('Jaipur');
   await pressControl('Publish');
   await pressControl('Architect');
   await expectText('Homes and schools.');
@@ -39,4 +38,30 @@ test('a Latin keyword finds a Hindi title', async () => {
   await fillField('Work, company or name', 'vakil');
   await expectNoText('Doctor');
   await expectText('वकील');
+});
+
+describe('with a hidden city', () => {
+  async function submitWithoutCity() {
+    const caller = await server.createMember({ privacy: { city: 'none' } });
+    await launchApp(server, { caller, path: '/professionals/edit' });
+    await pressControl('Profession', 'radio');
+    await fillField('What you do', 'Architect');
+    await pressControl('Publish');
+  }
+
+  test('the city is not prefilled', async () => {
+    await submitWithoutCity();
+    await expectText('Please choose one.');
+  });
+
+  test('the form scrolls to the invalid city field', async () => {
+    const fieldOffset = 900;
+    View.prototype.measureLayout.mockImplementation((_parent, onSuccess) =>
+      onSuccess(0, fieldOffset),
+    );
+    await submitWithoutCity();
+    await waitFor(() =>
+      expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: fieldOffset }),
+    );
+  });
 });

@@ -7,7 +7,7 @@ import {
   createTextSchema,
   selectionSchema,
 } from '../../lib/fieldSchemas';
-import { extractPlace, flattenPlace } from '../gazetteer/places';
+import { extractPlace, extractVisiblePlace, flattenPlace } from '../gazetteer/places';
 
 export const PROFESSIONAL_LIMITS = constraints.fields.ProfessionalDetails;
 
@@ -22,12 +22,12 @@ export const professionalSchema = z
   })
   .transform(flattenPlace);
 
-export function createProfessionalValues(professional) {
+export function createProfessionalValues(professional, member) {
   return {
     category: professional?.category ?? null,
     title: professional?.title ?? '',
     organisation: professional?.organisation ?? '',
-    place: professional && extractPlace(professional),
+    place: professional ? extractPlace(professional) : extractVisiblePlace(member),
     description: professional?.description ?? '',
     offers: professional?.offers ?? [],
   };

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import PlusIcon from 'lucide-react-native/icons/plus';
@@ -91,6 +92,8 @@ export function FacilityForm({ facility, children }) {
     detectsConflicts: true,
     defaultValues: createFacilityValues(facility),
     onSubmit: saveFacility.mutateAsync,
+    // A new facility opens, because the list is in name order and may not show it.
+    onSaved: facility ? undefined : () => router.replace(`/facilities/${saveFacility.data.id}`),
   });
   const { control } = form;
   const loadedVersion = useWatch({ control, name: 'updatedAt' });

@@ -27,7 +27,7 @@ export function MatrimonyForm({ profile }) {
     draftName: `matrimony:${profile?.id}`,
     record: profile,
     schema: matrimonySchema,
-    defaultValues: createMatrimonyValues(profile, useOwnProfile().data?.gotra),
+    defaultValues: createMatrimonyValues(profile, useOwnProfile().data),
     onSubmit: useSaveMatrimonyProfile(profile?.id).mutateAsync,
   });
   const { control } = form;

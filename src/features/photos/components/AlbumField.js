@@ -76,7 +76,7 @@ function AlbumTile({ photo, label, isCover, onUploaded, onMakeCover, onRemove })
 export function AlbumField({ form, maxCount }) {
   const { t } = useTranslation();
   const {
-    field: { value: photos, onChange },
+    field: { ref, value: photos, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name: 'photoUrls' });
   // Reads the current value, because two uploads can finish before the next render.
@@ -93,7 +93,7 @@ export function AlbumField({ form, maxCount }) {
         t('common.position', { position: photos.length, total: maxCount }),
       )}
     >
-      <FieldContainer error={error} hint={photos.length > 1 && t('photos.coverHint')}>
+      <FieldContainer ref={ref} error={error} hint={photos.length > 1 && t('photos.coverHint')}>
         <View className="flex-row flex-wrap gap-1.5">
           {photos.map((photo, index) => (
             <AlbumTile

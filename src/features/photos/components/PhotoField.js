@@ -19,7 +19,7 @@ import { usePhotoPicker } from '../usePhotoPicker';
 export function PhotoField({ control }) {
   const { t } = useTranslation();
   const {
-    field: { value: photo, onChange },
+    field: { ref, value: photo, onChange },
     fieldState: { error },
   } = useController({ control, name: 'photo' });
   const upload = usePhotoUpload(photo, onChange);
@@ -29,7 +29,7 @@ export function PhotoField({ control }) {
   });
 
   return (
-    <FieldContainer error={upload.error ? undefined : error}>
+    <FieldContainer ref={ref} error={upload.error ? undefined : error}>
       <Card className="flex-row items-center" onPress={picker.open}>
         <View className="overflow-hidden rounded-full">
           <IconCircle icon={CameraIcon} tone="accentMuted" size={60} />
