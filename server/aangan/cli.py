@@ -18,7 +18,7 @@ from aangan.core.phone_numbers import parse_mobile_phone
 from aangan.core.push import PushWebhookSettings, WebhookPushSender
 from aangan.core.settings import ConfigurationError, Settings, StorageSettings, load_settings
 from aangan.core.sms import HttpSmsSender, SmsGatewaySettings
-from aangan.migrations import migrate_database, require_current_schema
+from aangan.migrations.revisions import require_current_schema
 from aangan.moderation.membership import grant_administrator
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
@@ -31,6 +31,9 @@ class ProductionSettings(Settings, SmsGatewaySettings, PushWebhookSettings):
 @cli.command("migrate")
 def apply_migrations() -> None:
     """Create the database or upgrade it to this version."""
+    # Imported here, so that `serve` does not load Alembic.
+    from aangan.migrations.commands import migrate_database
+
     settings = load_settings(StorageSettings)
     with lock_data_directory(settings.data_directory):
         migrate_database(settings.database_path)

@@ -10,7 +10,7 @@ from pydantic import SecretStr
 from aangan.app import create_app
 from aangan.core.http_server import run_server
 from aangan.core.settings import Settings
-from aangan.migrations import migrate_database
+from aangan.migrations.commands import migrate_database
 from dev.browser_bridge import add_browser_bridge
 from dev.demo import load_demo_data
 from dev.demo.logins import format_test_logins

@@ -11,7 +11,7 @@ from aangan.app import create_app
 from aangan.core.database import Database
 from aangan.core.services import Services
 from aangan.core.settings import Settings
-from aangan.migrations import migrate_database
+from aangan.migrations.commands import migrate_database
 from dev.senders import RecordingPushSender
 from tests.support.community import Community
 from tests.support.gateway import RecordingGateway

@@ -11,13 +11,19 @@ from sqlalchemy import func, select
 
 from aangan.auth.models import Account
 from aangan.core.models import Base
-from aangan.migrations import create_alembic_config
+from aangan.migrations.commands import create_alembic_config
+from aangan.migrations.revisions import list_revisions
 
 
 def test_migrations_match_the_models(services):
     with services.database.begin_read() as session:
         context = MigrationContext.configure(session.connection())
         assert compare_metadata(context, Base.metadata) == []
+
+
+def test_file_names_list_the_revisions_in_upgrade_order(settings):
+    scripts = ScriptDirectory.from_config(create_alembic_config(settings.database_path))
+    assert list_revisions() == [script.revision for script in scripts.walk_revisions()][::-1]
 
 
 def test_account_id_is_not_reused(community, services):

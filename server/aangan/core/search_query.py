@@ -22,7 +22,7 @@ from aangan.text_matching.terms import (
 )
 
 # Counting further would cost more than the better choice of a driving word saves.
-MAX_COUNTED_FREQUENCY = 200
+MAX_COUNTED_FREQUENCY = 1000
 # Match level, sort key and document id.
 CURSOR_CODEC = CursorCodec([int, str, int])
 

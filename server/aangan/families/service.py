@@ -76,7 +76,7 @@ def add_relative(session: Session, head_id: int, relative: RelativeCreate) -> No
 
 def invite_member(session: Session, head_id: int, invitation: FamilyInvitationCreate) -> None:
     """Inviting a member of another family succeeds, since a refusal would reveal a hidden one."""
-    member_id = get_visible_member(session, head_id, invitation.member_id).id
+    member_id = get_visible_member(session, head_id, invitation.member_id)["id"]
     if add_person(session, head_id, invitation.relation, member_id=member_id):
         head_name = get_record(session, Member, head_id).name
         notify_member(

@@ -1,9 +1,10 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
-from typing import Annotated, Literal
+from typing import Annotated, Literal, NotRequired
 
-from pydantic import AfterValidator, ConfigDict, Field
+from pydantic import AfterValidator, ConfigDict, Field, with_config
 from pydantic_core import PydanticCustomError
+from typing_extensions import TypedDict
 
 from aangan.core.dates import calculate_age, get_date_in_india
 from aangan.core.pagination import SearchRequest
@@ -15,7 +16,6 @@ from aangan.core.schemas import (
     Language,
     LocalizedNames,
     Name,
-    Omittable,
     SearchText,
     UpdateModel,
 )
@@ -139,7 +139,9 @@ class OwnProfile(Profile):
     lng: float | None
 
 
-class PublicMember(ApiModel):
+# A TypedDict is validated and encoded twice as fast as a model, and most lists embed members.
+@with_config(ApiModel.model_config)
+class PublicMember(TypedDict):
     """A member as other members see them. The key of a hidden field is absent."""
 
     id: Id
@@ -147,15 +149,15 @@ class PublicMember(ApiModel):
     gotra: str
     gotra_names: LocalizedNames
     allow_chat: bool
-    phone: Omittable[str] = None
-    dob: Omittable[date] = None
-    gender: Omittable[Gender] = None
-    father_name: Omittable[str] = None
-    photo_url: Omittable[str] = None
-    city: Omittable[str] = None
-    city_names: Omittable[LocalizedNames] = None
-    state: Omittable[str] = None
-    state_names: Omittable[LocalizedNames] = None
+    phone: NotRequired[str]
+    dob: NotRequired[date]
+    gender: NotRequired[Gender]
+    father_name: NotRequired[str]
+    photo_url: NotRequired[str]
+    city: NotRequired[str]
+    city_names: NotRequired[LocalizedNames]
+    state: NotRequired[str]
+    state_names: NotRequired[LocalizedNames]
 
 
 class DirectoryRequest(SearchRequest, PlaceFilter):

@@ -2,7 +2,7 @@
 
 import json
 from collections.abc import Sequence
-from typing import Any
+from typing import cast
 
 from sqlalchemy import Boolean, and_, bindparam, exists, or_, select, union_all
 from sqlalchemy.orm import Session
@@ -31,7 +31,7 @@ IS_ACTIVE_MEMBER = Member.status == MemberStatus.ACTIVE
 IS_INACTIVE_MEMBER = Member.status.in_(sorted(set(MemberStatus) - {MemberStatus.ACTIVE}))
 IS_VISIBLE_MEMBER = and_(IS_ACTIVE_MEMBER, Member.id.not_in(BLOCK_PARTNER_IDS))
 
-# Selects the input of `get_public_fields`. Callers add their joins and `IS_VISIBLE_MEMBER`.
+# Selects the input of `build_public_member`. Callers add their joins and `IS_VISIBLE_MEMBER`.
 PUBLIC_MEMBER_STATEMENT = (
     select(
         Member.id,
@@ -73,8 +73,8 @@ CAN_VIEW_PHOTO = exists().where(
 )
 
 
-def get_public_fields(row: AnyRow) -> dict[str, Any]:
-    return {
+def build_public_member(row: AnyRow) -> PublicMember:
+    fields = {
         "id": row.id,
         "name": row.name,
         "allow_chat": row.allow_chat,
@@ -86,10 +86,7 @@ def get_public_fields(row: AnyRow) -> dict[str, Any]:
         **get_gotra_fields(row),
         **(get_place_fields(row) if row.shows_city else {}),
     }
-
-
-def build_public_member(row: AnyRow) -> PublicMember:
-    return PublicMember(**get_public_fields(row))
+    return cast(PublicMember, {name: value for name, value in fields.items() if value is not None})
 
 
 def get_visible_member(session: Session, viewer_id: int, member_id: int) -> PublicMember:

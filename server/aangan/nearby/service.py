@@ -16,7 +16,7 @@ from aangan.members.visibility import (
     IS_VISIBLE_MEMBER,
     PUBLIC_MEMBER_STATEMENT,
     VIEWER_ID,
-    get_public_fields,
+    build_public_member,
 )
 from aangan.nearby.schemas import Circle, NearbyMap, NearbyMember, NearbyRequest
 
@@ -111,12 +111,13 @@ def list_nearby_members(
         return calculate_distance_km(request.lat, request.lng, row.lat, row.lng)
 
     def build_member(row: AnyRow) -> NearbyMember:
-        return NearbyMember(
-            **get_public_fields(row),
-            distance_km=round(get_distance_km(row)),
-            lat=row.lat,
-            lng=row.lng,
-        )
+        distance_km = round(get_distance_km(row))
+        return {
+            **build_public_member(row),
+            "distance_km": distance_km,
+            "lat": row.lat,
+            "lng": row.lng,
+        }
 
     distance_km, geohash, sort_name, member_id = (
         CURSOR_CODEC.decode_cursor(request.cursor) if request.cursor else (0.0, "", "", 0)
