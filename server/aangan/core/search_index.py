@@ -1,10 +1,11 @@
 """Tables of search terms."""
 
-from collections.abc import Iterable
+import json
 
-from sqlalchemy import Column, ForeignKey, Integer, String, Table, delete, insert
+from sqlalchemy import Column, ForeignKey, Integer, String, Table, delete, insert, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
+from aangan.core.json_arrays import is_in_json_array
 from aangan.core.models import Base
 
 
@@ -36,9 +37,22 @@ class SearchIndex:
         )
 
     def replace_document(
-        self, session: Session, document_id: int, sort_key: str, terms: Iterable[str]
+        self, session: Session, document_id: int, sort_key: str, terms: set[str]
     ) -> None:
-        session.execute(delete(self.table).where(self.table.c.document_id == document_id))
-        rows = [{"term": term, "sort_key": sort_key, "document_id": document_id} for term in terms]
+        """Unchanged terms are kept, since each row that is written dirties a different page."""
+        columns = self.table.c
+        is_in_document = columns.document_id == document_id
+        stored_terms = session.scalars(
+            select(columns.term).where(is_in_document, columns.sort_key == sort_key)
+        )
+        kept_terms = terms.intersection(stored_terms)
+        session.execute(
+            delete(self.table).where(is_in_document, ~is_in_json_array(columns.term, "kept_terms")),
+            {"kept_terms": json.dumps(list(kept_terms))},
+        )
+        rows = [
+            {"term": term, "sort_key": sort_key, "document_id": document_id}
+            for term in terms - kept_terms
+        ]
         if rows:
             session.execute(insert(self.table), rows)

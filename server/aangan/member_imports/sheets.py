@@ -10,8 +10,6 @@ from itertools import islice
 from typing import Any, NamedTuple
 from zipfile import ZipFile
 
-from openpyxl import load_workbook
-
 from aangan.core.errors import ApiError
 from aangan.member_imports.errors import (
     ImportEncodingError,
@@ -103,6 +101,9 @@ def read_worksheet_rows(worksheet: Any) -> Iterator[Sequence[object]]:
 
 
 def open_workbook(content: bytes) -> Sheet | None:
+    # Imported on first use, since it adds 5 MB to a server that seldom reads a workbook.
+    from openpyxl import load_workbook
+
     with report_invalid_workbook():
         check_workbook_size(content)
         workbook = load_workbook(BytesIO(content), read_only=True, data_only=True)

@@ -5,10 +5,6 @@ from io import BytesIO
 from itertools import chain
 from typing import Any
 
-from openpyxl import Workbook
-from openpyxl.cell import WriteOnlyCell
-from openpyxl.utils import get_column_letter
-
 from aangan.core.rows import AnyRow
 from aangan.gazetteer.places import get_state_names
 
@@ -26,6 +22,11 @@ COLUMN_WIDTH = 22
 
 
 def write_workbook(titles: Sequence[str], rows: Iterable[Sequence[object]]) -> bytes:
+    # Imported on first use, since it adds 5 MB to a server that seldom writes a workbook.
+    from openpyxl import Workbook
+    from openpyxl.cell import WriteOnlyCell
+    from openpyxl.utils import get_column_letter
+
     workbook = Workbook(write_only=True)
     worksheet = workbook.create_sheet("Members")
     for index in range(len(titles)):

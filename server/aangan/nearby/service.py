@@ -139,7 +139,7 @@ def list_nearby_members(
 
 def get_nearby_map(session: Session, viewer_id: int, circle: Circle) -> NearbyMap:
     positions = list_positions(session, viewer_id, circle, circle.radius)
-    member_count = sum(position.member_count for position in positions)
-    return NearbyMap.model_validate(
-        {"member_count": member_count, "positions": positions}, from_attributes=True
+    return NearbyMap(
+        member_count=sum(position.member_count for position in positions),
+        positions=[position._asdict() for position in positions],
     )
