@@ -1,7 +1,7 @@
 """Validation and re-encoding of uploaded images."""
 
 from enum import StrEnum, auto
-from io import BytesIO
+from tempfile import TemporaryFile
 from typing import BinaryIO
 
 from PIL import Image, ImageOps
@@ -53,6 +53,14 @@ def decode_image(source_file: BinaryIO) -> Image.Image:
     return image
 
 
+def encode_jpeg(image: Image.Image) -> bytes:
+    """Pillow releases the GIL while it encodes to a file, but not while it encodes to a buffer."""
+    with TemporaryFile() as output_file:
+        image.save(output_file, "JPEG", quality=JPEG_QUALITY, optimize=True)
+        output_file.seek(0)
+        return output_file.read()
+
+
 def encode_photo_sizes(source_file: BinaryIO, byte_count: int) -> dict[PhotoSize, bytes]:
     if byte_count > MAX_PHOTO_BYTES:
         raise PhotoTooLargeError(f"file has {byte_count} bytes; the limit is {MAX_PHOTO_BYTES}")
@@ -61,7 +69,5 @@ def encode_photo_sizes(source_file: BinaryIO, byte_count: int) -> dict[PhotoSize
         image = decode_image(source_file)
         for size, max_edge in MAX_EDGE_PIXELS.items():
             image.thumbnail((max_edge, max_edge))
-            output_buffer = BytesIO()
-            image.save(output_buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
-            encoded_sizes[size] = output_buffer.getvalue()
+            encoded_sizes[size] = encode_jpeg(image)
     return encoded_sizes
