@@ -10,6 +10,10 @@ import { Logo } from './Logo';
 
 const NARROW_SCREEN_WIDTH = 360;
 
+function useIsNarrowScreen() {
+  return useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+}
+
 export function HeaderBar({ children }) {
   return <View className="flex-row items-center gap-3 px-4 pb-3 pt-2">{children}</View>;
 }
@@ -21,7 +25,7 @@ export function BackButton({ onPress = navigateBack }) {
 
 /** A tab's header has an `icon`; any other header has a back button. Children are its actions. */
 export function ScreenHeader({ overline, title, icon, onBack, children }) {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <HeaderBar>
       {icon ? <IconCircle icon={icon} tone="accent" /> : <BackButton onPress={onBack} />}
@@ -62,13 +66,14 @@ export function BrandHeader({ children }) {
 
 /** A bold line over a light line. */
 export function Headline({ overline, title, subtitle }) {
+  const variant = useIsNarrowScreen() ? 'title' : 'display';
   return (
     <View className="px-1">
       {Boolean(overline) && <AppText variant="overline">{overline}</AppText>}
-      <AppText role="heading" variant="display">
+      <AppText role="heading" variant={variant}>
         {title}
       </AppText>
-      <AppText variant="display" weight="light">
+      <AppText variant={variant} weight="light">
         {subtitle}
       </AppText>
     </View>
