@@ -31,10 +31,8 @@ def count_records(
     return session.execute(select(select_count(model, *conditions))).scalar_one()
 
 
-def has_record(
-    session: Session, *conditions: ColumnExpressionArgument[bool], **parameters: Any
-) -> bool:
-    return session.execute(select(exists().where(*conditions)), parameters).scalar_one()
+def has_record(session: Session, *conditions: ColumnExpressionArgument[bool]) -> bool:
+    return session.execute(select(exists().where(*conditions))).scalar_one()
 
 
 def set_attributes(record: Base, values: Mapping[str, Any]) -> None:
